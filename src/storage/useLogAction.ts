@@ -1,0 +1,42 @@
+import { explainFailure } from "@/storage/failures";
+import { useLogbook } from "@/storage/LogbookProvider";
+import type { Logbook } from "@/storage/logbook";
+import { useQueryClient } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+
+export type LogAction = {
+  /** Does the task, reloads every open screen, then calls `done`. Ignored while one is running. */
+  run<Result>(
+    task: (log: Logbook) => Promise<Result>,
+    done?: (result: Result) => void,
+  ): Promise<void>;
+  busy: boolean;
+  failure: string | null;
+};
+
+export function useLogAction(): LogAction {
+  const log = useLogbook();
+  const client = useQueryClient();
+  // A double tap arrives before `busy` has rendered.
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const run: LogAction["run"] = async (task, done) => {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setFailure(null);
+    try {
+      const result = await task(log);
+      await client.invalidateQueries({ queryKey: ["log"] });
+      done?.(result);
+    } catch (error) {
+      setFailure(explainFailure(error));
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  };
+  return { run, busy, failure };
+}
