@@ -2,6 +2,8 @@ import { useLogbook } from "@/storage/LogbookProvider";
 import type { Sql } from "@/storage/logbook";
 import { type UseQueryResult, keepPreviousData, useQuery } from "@tanstack/react-query";
 
+export type LogQuery<Data> = UseQueryResult<Data | null>;
+
 type Options = {
   enabled?: boolean;
   /** Show the last result while the one for a new key loads. */
@@ -18,7 +20,7 @@ export function useLogQuery<Data>(
   key: readonly unknown[],
   read: (sql: Sql) => Promise<Data | undefined>,
   { enabled, keepShowing, held }: Options = {},
-): UseQueryResult<Data | null> {
+): LogQuery<Data> {
   const log = useLogbook();
   return useQuery({
     queryKey: [held ? "held" : "log", ...key],

@@ -1,0 +1,19 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+/** Fields side by side in equal widths, or one under the other when text is large. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.columns}>
+      {Children.map(children, (child) => (
+        <View style={[styles.column, { flexBasis: 150 * fontScale }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import { usePalette } from "@/ui/palette";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, use, useState } from "react";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** A tab bar already keeps clear of the home bar. */
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/** The margins of a screen's scrolling content. */
+export function usePageMargins(): StyleProp<ViewStyle> {
+  return [styles.column, { paddingBottom: 16 + useBottomInset() }];
+}
+
+type Props = { children: ReactNode; footer?: ReactNode };
+
+/** A scrolling screen. Its footer stays in reach, above the keyboard. */
+export function Page({ children, footer }: Props): ReactNode {
+  const palette = usePalette();
+  const margins = usePageMargins();
+  const bottomInset = useBottomInset();
+  const windowHeight = useWindowDimensions().height;
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const [top, setTop] = useState(0);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={top}
+      // Counted from the bottom, because a sheet's header does not start at the top of the window.
+      onLayout={({ nativeEvent }) =>
+        setTop(windowHeight - tabBarHeight - nativeEvent.layout.height)
+      }
+      style={[styles.page, { backgroundColor: palette.ground }]}
+    >
+      <ScrollView
+        // A browser scrolls by keyboard only what can take focus.
+        tabIndex={Platform.select({ web: 0 })}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[margins, styles.content]}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.column, styles.footer, { paddingBottom: 12 + bottomInset }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: {
+    width: "100%",
+    maxWidth: 640,
+    alignSelf: "center",
+    paddingHorizontal: 16,
+    paddingTop: 8,
+  },
+  content: { flexGrow: 1, gap: 16 },
+  footer: { gap: 8 },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
+export function Touch({ style, ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: 44, minWidth: 44 },
+  dimmed: { opacity: 0.55 },
+});
