@@ -15,6 +15,10 @@ export function momentAt(takenAt: number): Moment {
   return { takenAt, utcOffsetMinutes: 0 - Math.round(new Date(takenAt).getTimezoneOffset()) };
 }
 
+export function momentNow(): Moment {
+  return momentAt(Date.now());
+}
+
 /** The wall clock of a moment, counted as if it were UTC. */
 export function wallMs({ takenAt, utcOffsetMinutes }: Moment): number {
   return takenAt + utcOffsetMinutes * MINUTE_MS;
@@ -29,7 +33,7 @@ export function clockOf(moment: Moment): string {
 }
 
 export function today(): Day {
-  return dayOf(momentAt(Date.now()));
+  return dayOf(momentNow());
 }
 
 export function daysFrom(from: Day, to: Day): number {

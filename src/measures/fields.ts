@@ -25,10 +25,8 @@ export function textField(max: number, whenEmpty: string): z.ZodString {
 }
 
 /** Free text, where none is null. */
-export function remarkField(max: number): z.ZodType<string | null, string | null | undefined> {
-  return storable(z.string(), max)
-    .nullish()
-    .transform((text) => (text?.trim() ? text : null));
+export function remarkField(max: number): z.ZodType<string | null, string> {
+  return storable(z.string().trim(), max).transform((text) => text || null);
 }
 
 /** Bounded, so that no product of two overflows. */

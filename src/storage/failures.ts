@@ -3,9 +3,13 @@ export class Refusal extends Error {}
 
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i;
 
+export function isDiskFull(error: unknown): boolean {
+  return DISK_FULL.test(String(error));
+}
+
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (DISK_FULL.test(String(error))) {
+  if (isDiskFull(error)) {
     return "Storage is full, so nothing was saved. Free some space and try again.";
   }
   const detail = error instanceof Error ? error.message : String(error);

@@ -1,13 +1,15 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
+type Props = { least?: number; children: ReactNode };
+
 /** Fields side by side in equal widths, or one under the other when text is large. */
-export function Columns({ children }: { children: ReactNode }): ReactNode {
+export function Columns({ least = 136, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) => (
-        <View style={[styles.column, { flexBasis: 150 * fontScale }]}>{child}</View>
+        <View style={[styles.column, { flexBasis: least * fontScale }]}>{child}</View>
       ))}
     </View>
   );

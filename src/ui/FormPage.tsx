@@ -4,25 +4,30 @@ import { Pill } from "@/ui/Pill";
 import { Aside } from "@/ui/Txt";
 import type { ReactNode } from "react";
 
-type Props = {
-  onSave: () => void;
-  /** Why the last save failed. */
-  failure: string | null;
-  errors: readonly string[];
-  children: ReactNode;
-};
+type Outcome = { failure: string | null; invalid: boolean };
 
-export function FormPage({ onSave, failure, errors, children }: Props): ReactNode {
+/** Says beside the Save button why nothing was saved, since the cause may have scrolled away. */
+export function NotSaved({ failure, invalid }: Outcome): ReactNode {
+  return (
+    <>
+      <Callout kind="problem">{failure}</Callout>
+      {invalid && (
+        <Aside centred tone="danger">
+          Not saved. Check the fields marked above.
+        </Aside>
+      )}
+    </>
+  );
+}
+
+type Props = Outcome & { onSave: () => void; children: ReactNode };
+
+export function FormPage({ onSave, failure, invalid, children }: Props): ReactNode {
   return (
     <Page
       footer={
         <>
-          <Callout kind="problem">{failure}</Callout>
-          {errors.length > 0 && (
-            <Aside centred tone="danger">
-              Not saved. Check the fields marked above.
-            </Aside>
-          )}
+          <NotSaved failure={failure} invalid={invalid} />
           <Pill label="Save" onPress={onSave} />
         </>
       }

@@ -5,13 +5,19 @@ import {
   KeyboardAvoidingView,
   Platform,
   ScrollView,
-  type StyleProp,
   StyleSheet,
   View,
-  type ViewStyle,
   useWindowDimensions,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const WIDEST = 640;
+const MARGIN = 16;
+
+/** The width of a page's content, known before layout so that a chart draws in the first frame. */
+export function useColumnWidth(): number {
+  return Math.min(useWindowDimensions().width, WIDEST) - 2 * MARGIN;
+}
 
 /** A tab bar already keeps clear of the home bar. */
 function useBottomInset(): number {
@@ -19,17 +25,11 @@ function useBottomInset(): number {
   return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }
 
-/** The margins of a screen's scrolling content. */
-export function usePageMargins(): StyleProp<ViewStyle> {
-  return [styles.column, { paddingBottom: 16 + useBottomInset() }];
-}
-
 type Props = { children: ReactNode; footer?: ReactNode };
 
 /** A scrolling screen. Its footer stays in reach, above the keyboard. */
 export function Page({ children, footer }: Props): ReactNode {
   const palette = usePalette();
-  const margins = usePageMargins();
   const bottomInset = useBottomInset();
   const windowHeight = useWindowDimensions().height;
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
@@ -48,7 +48,11 @@ export function Page({ children, footer }: Props): ReactNode {
         // A browser scrolls by keyboard only what can take focus.
         tabIndex={Platform.select({ web: 0 })}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[margins, styles.content]}
+        contentContainerStyle={[
+          styles.column,
+          styles.content,
+          { paddingBottom: MARGIN + bottomInset },
+        ]}
       >
         {children}
       </ScrollView>
@@ -65,9 +69,9 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   column: {
     width: "100%",
-    maxWidth: 640,
+    maxWidth: WIDEST,
     alignSelf: "center",
-    paddingHorizontal: 16,
+    paddingHorizontal: MARGIN,
     paddingTop: 8,
   },
   content: { flexGrow: 1, gap: 16 },

@@ -2,23 +2,25 @@ import { Group } from "@/ui/Group";
 import { Row } from "@/ui/Row";
 import { type ReactNode, useState } from "react";
 
-const PAGE = 200;
+const PAGE = 100;
 
 type Props<Item> = {
   title: string;
   footnote?: string;
+  /** Oldest first. */
   items: readonly Item[];
-  first: number;
+  /** How many to draw at first. */
+  newest: number;
   children: (item: Item) => ReactNode;
 };
 
-/** A group that draws its first rows, and the rest on demand. */
-export function PagedGroup<Item>({ items, first, children, ...group }: Props<Item>): ReactNode {
-  const [shown, setShown] = useState(first);
+/** A group that draws its newest rows, and older ones on demand. */
+export function PagedGroup<Item>({ items, newest, children, ...group }: Props<Item>): ReactNode {
+  const [shown, setShown] = useState(newest);
   const hidden = items.length - shown;
   return (
     <Group {...group}>
-      {items.slice(0, shown).map(children)}
+      {items.slice(-shown).reverse().map(children)}
       {hidden > 0 && (
         <Row
           glyph="chevron-down"

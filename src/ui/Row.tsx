@@ -14,24 +14,20 @@ type Props = {
   onPress?: () => void;
   /** Makes the row an action with this icon, where otherwise it leads somewhere. */
   glyph?: GlyphName;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   tone?: Tone;
   disabled?: boolean;
   children?: ReactNode;
 };
 
-export function Row({
-  title,
-  value,
-  detail,
-  onPress,
-  glyph,
-  tone,
-  disabled,
-  children,
-}: Props): ReactNode {
+export function Row(props: Props): ReactNode {
+  const { title, value, detail, onPress, glyph, checked, tone, disabled, children } = props;
+  const isCheckbox = checked !== undefined;
   const content = (
     <>
       {glyph && <Glyph name={glyph} tone={tone} />}
+      {isCheckbox && <Glyph name={checked ? "checkbox" : "square-outline"} />}
       <View style={styles.text}>
         <Across gap={0} style={styles.line}>
           <Txt tone={tone ?? (glyph ? "accent" : "ink")}>{title}</Txt>
@@ -44,12 +40,22 @@ export function Row({
         {detail !== undefined && <Aside>{detail}</Aside>}
         {children}
       </View>
-      {onPress && !glyph && <Glyph name="chevron-forward" size={18} tone="outline" />}
+      {onPress && !glyph && !isCheckbox && (
+        <Glyph name="chevron-forward" size={18} tone="outline" />
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touch onPress={onPress} disabled={disabled} style={styles.row}>
+    <Touch
+      role={isCheckbox ? "checkbox" : "button"}
+      aria-checked={checked}
+      aria-label={glyph && title}
+      accessibilityHint={glyph && detail}
+      onPress={onPress}
+      disabled={disabled}
+      style={styles.row}
+    >
       {content}
     </Touch>
   );

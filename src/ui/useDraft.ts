@@ -13,8 +13,8 @@ export type Draft<Values> = {
   /** The props of the text field for a key. */
   field(key: TextKey<Values> & string): Bound;
   errorAt(path: string): string | undefined;
-  /** Every complaint, once the keeper has tried to save. */
-  errors: string[];
+  /** Whether errors are showing. */
+  invalid: boolean;
   dirty: boolean;
 };
 
@@ -23,6 +23,8 @@ export type CheckedDraft<Values, Result> = Draft<Values> & {
   result: Result | undefined;
   /** Calls `save` if the values are valid, and shows the errors if not. */
   submit(save: (result: Result) => void): void;
+  /** Like `set`, and hides the errors until the next try. */
+  restart(changes: Partial<Values>): void;
 };
 
 /** The state of a form whose rules are one schema. */
@@ -45,7 +47,7 @@ export function useDraft<Values extends object, Result>(
     values,
     set,
     errorAt,
-    errors: issues.map((issue) => issue.message),
+    invalid: issues.length > 0,
     field: (key) => ({
       value: String(values[key]),
       onChange: (text) => setValues((old) => ({ ...old, [key]: text })),
@@ -54,5 +56,9 @@ export function useDraft<Values extends object, Result>(
     dirty: JSON.stringify(values) !== JSON.stringify(untouched),
     result: data,
     submit: (save) => (data === undefined ? setShowErrors(true) : save(data)),
+    restart: (changes) => {
+      set(changes);
+      setShowErrors(live);
+    },
   };
 }

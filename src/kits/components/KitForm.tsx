@@ -41,7 +41,7 @@ export function KitForm({ start, id, inUse, onSaved }: Props): ReactNode {
     );
 
   return (
-    <FormPage onSave={() => draft.submit(save)} failure={failure} errors={draft.errors}>
+    <FormPage onSave={() => draft.submit(save)} failure={failure} invalid={draft.invalid}>
       <Field label="Name" {...draft.field("name")} />
       {locked ? (
         <Group footnote="This kit has a bottle, so its conversion changes only through a preview.">
