@@ -1,0 +1,55 @@
+import type { Kit } from "@/kits/kit";
+import { listKits } from "@/kits/kitStore";
+import type { Parameter } from "@/measures/parameters";
+import { type Latest, listLatest } from "@/series/latest";
+import type { SeriesKey } from "@/series/points";
+import { type Range, spanOf } from "@/series/ranges";
+import { type Line, type Series, linesOf, listSeriesKits, readSeries } from "@/series/series";
+import { type LogQuery, useLogQuery } from "@/storage/useLogQuery";
+import type { Tank } from "@/tanks/tank";
+import { findTank } from "@/tanks/tankStore";
+
+export type TankOverview = { tank: Tank; latest: Map<Parameter, Latest> };
+
+export type RangedSeries = {
+  tank: Tank;
+  range: Range;
+  series: Series;
+  /** Those of the whole series, in an order that does not change with the range. */
+  kits: Kit[];
+};
+
+export function useTankOverview(id: string): LogQuery<TankOverview> {
+  return useLogQuery(["tankOverview", id], async (sql) => {
+    const tank = await findTank(sql, id);
+    return tank && { tank, latest: await listLatest(sql, id) };
+  });
+}
+
+/** With no range asked for: 90 days, or all when those are empty. */
+export function useRangedSeries(key: SeriesKey, asked: Range | undefined): LogQuery<RangedSeries> {
+  return useLogQuery(
+    ["series", key, asked],
+    async (sql) => {
+      const tank = await findTank(sql, key.tankId);
+      if (!tank) return undefined;
+      const catalogue = await listKits(sql);
+      const kits = await listSeriesKits(sql, catalogue, key);
+      const read = async (range: Range): Promise<RangedSeries> => ({
+        tank,
+        range,
+        kits,
+        series: await readSeries(sql, catalogue, key, spanOf(range)),
+      });
+      const found = await read(asked ?? "90d");
+      return asked || found.series.points.length > 0 ? found : read("all");
+    },
+    { keepShowing: true },
+  );
+}
+
+export function useWholeLines(key: SeriesKey): LogQuery<Line[]> {
+  return useLogQuery(["lines", key], async (sql) =>
+    linesOf(await readSeries(sql, await listKits(sql), key)),
+  );
+}
