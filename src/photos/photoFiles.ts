@@ -42,6 +42,8 @@ export function readTemporary(uri: string): Promise<Uint8Array> {
 }
 
 export async function discardTemporary(uri: string): Promise<void> {
+  // A content:// address is the keeper's own file, not the app's copy.
+  if (!uri.startsWith("file:")) return;
   const file = new File(uri);
   if (file.exists) file.delete();
 }
