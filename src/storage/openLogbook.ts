@@ -1,4 +1,5 @@
 import { Refusal } from "@/storage/failures";
+import { askToKeepStorage } from "@/storage/keepStorage";
 import { type Logbook, logbookOn } from "@/storage/logbook";
 import { MIGRATIONS } from "@/storage/migrations";
 import { openDatabaseAsync } from "expo-sqlite";
@@ -26,5 +27,6 @@ export async function openLogbook(name: string = "reef-log.db"): Promise<Logbook
   await connection.execAsync("PRAGMA foreign_keys = ON");
   const log = logbookOn(connection);
   await migrateLogbook(log, MIGRATIONS);
+  askToKeepStorage();
   return log;
 }

@@ -10,7 +10,8 @@ import {
 } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { StyleSheet, useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 const TEXT = { fontFamily: REGULAR, fontWeight: "normal" } as const;
 const TITLE = { fontFamily: SEMIBOLD, fontWeight: "normal" } as const;
@@ -33,7 +34,9 @@ export function Chrome({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      {children}
+      <GestureHandlerRootView style={[styles.root, { backgroundColor: ground }]}>
+        {children}
+      </GestureHandlerRootView>
     </ThemeProvider>
   );
 }
@@ -47,3 +50,5 @@ export function sheetTitled(title: string): NativeStackNavigationOptions {
     headerLeft: () => <GlyphButton label="Cancel" glyph="close" onPress={goBack} />,
   };
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

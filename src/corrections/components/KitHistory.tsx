@@ -38,7 +38,7 @@ function WaysBack({ kit, entry, history }: EntryProps): ReactNode {
         glyph="arrow-undo-outline"
         title={`Restore ${formatConversion(entry[side])}`}
         onPress={() =>
-          router.push({ pathname: "/kits/[id]/correct", params: { id: kit.id, [side]: id } })
+          router.push({ pathname: "/kits/[id]/correct", params: { id: kit.id, restore: id, side } })
         }
       />
     ));

@@ -2,13 +2,14 @@ import { parameterName } from "@/measures/parameters";
 import { KitChips, OffsetBanner } from "@/series/components/KitComparison";
 import { ScrubChart } from "@/series/components/ScrubChart";
 import { SeriesLists } from "@/series/components/SeriesLists";
-import type { RangedSeries } from "@/series/hooks/useSeries";
+import { type RangedSeries, useRangedSeries } from "@/series/hooks/useSeries";
 import { lotChangesOf } from "@/series/lotSteps";
 import type { SeriesKey } from "@/series/points";
 import { RANGES, RANGE_NAMES, type Range } from "@/series/ranges";
 import { reagentOf } from "@/series/series";
 import { useLotWindow, useShownUnit } from "@/settings/usePreferences";
 import { Panel } from "@/ui/layout";
+import { Loaded } from "@/ui/Loaded";
 import { Page } from "@/ui/Page";
 import { Prompt } from "@/ui/Prompt";
 import { Segments } from "@/ui/Segments";
@@ -19,7 +20,7 @@ import { type ReactNode, useMemo, useState } from "react";
 
 type Props = { seriesKey: SeriesKey; found: RangedSeries; onRange: (range: Range) => void };
 
-export function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
+function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
   const { tank, range, kits } = found;
   const { parameter } = seriesKey;
   const unit = useShownUnit(parameter);
@@ -79,5 +80,16 @@ export function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
         </>
       )}
     </Page>
+  );
+}
+
+export function SeriesLoader({
+  range,
+  ...page
+}: Omit<Props, "found"> & { range: Range | undefined }): ReactNode {
+  return (
+    <Loaded query={useRangedSeries(page.seriesKey, range)}>
+      {(found) => <SeriesPage {...page} found={found} />}
+    </Loaded>
   );
 }
