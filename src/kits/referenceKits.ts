@@ -12,7 +12,7 @@ export type Provenance = {
 
 /** Read-only, and never copied into the database. An id keeps its conversion in every release. */
 export const REFERENCE_KITS: readonly Kit[] = table.map(
-  // A test checks the table against the kit schema, so start-up need not.
+  // A test checks the table against the kit rules, so start-up need not.
   ({ provenance, ...kit }) =>
     ({ colourSteps: null, ...kit, isBuiltIn: true, revision: 1, updatedAt: 0 }) as Kit,
 );

@@ -1,0 +1,45 @@
+import { test as base, expect } from "@playwright/test";
+
+function keeperOf(page) {
+  const named = (name) => ({ name, exact: typeof name === "string" });
+  const shown = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
+  const keeper = {
+    go: (path) => page.goto(path),
+    tap: (name) => page.getByRole("button", named(name)).first().click(),
+    answer: (name) => page.getByRole("dialog").getByRole("button", named(name)).click(),
+    type: (label, text) => page.getByRole("textbox", named(label)).fill(text),
+    holds: (label, text) => expect(page.getByRole("textbox", named(label))).toHaveValue(text),
+    see: (text) => expect(shown(text).first()).toBeVisible(),
+    gone: (text) => expect(shown(text)).toHaveCount(0),
+    seeId: (id) => expect(page.getByTestId(id)).toBeVisible(),
+    async choose(button, file) {
+      const chooser = page.waitForEvent("filechooser");
+      await keeper.tap(button);
+      await (await chooser).setFiles(file);
+    },
+    importFile: (text) =>
+      keeper.choose("Import", {
+        name: "log.json",
+        mimeType: "application/json",
+        buffer: Buffer.from(text),
+      }),
+  };
+  return keeper;
+}
+
+/** Every test also asserts that nothing is thrown and that no request leaves the app. */
+export const test = base.extend<{ keeper: any }>({
+  keeper: async ({ page, baseURL }, provide) => {
+    const trouble = [];
+    page.on("pageerror", (error) => trouble.push(error.message));
+    page.on("request", (request) => {
+      const url = request.url();
+      if (!url.includes(baseURL) && !url.startsWith("data:")) trouble.push(url);
+    });
+    await page.goto("/");
+    const keeper = keeperOf(page);
+    await keeper.see("No tanks yet");
+    await provide(keeper);
+    expect(trouble).toEqual([]);
+  },
+});

@@ -1,0 +1,177 @@
+// The acceptance checks, written once. Jest and Playwright each supply the keeper who works the screens.
+const day = (ago) => new Date(Date.now() - ago * 864e5).toLocaleDateString("sv");
+const STAMP = "2026-01-01T00:00:00Z";
+
+async function addTank(keeper) {
+  await keeper.tap("Add your first tank");
+  await keeper.type("Name", "Reef");
+  await keeper.tap("Save");
+  await keeper.see("No readings yet");
+}
+
+async function fillBottle(keeper, kit, lot, opened = day(9), expiry = "03/2099") {
+  if (kit) await keeper.go(`/bottles/new?kit=${kit}`);
+  await keeper.type("Lot", lot);
+  await keeper.type("Open date", opened);
+  await keeper.type("Expiry date", expiry);
+  await keeper.tap("Save");
+  if (expiry >= opened || expiry.includes("/")) await keeper.gone("Tests estimated");
+}
+
+async function logCounts(keeper, ...counts) {
+  await keeper.go("/log");
+  for (const count of counts) {
+    await keeper.type("Count", count);
+    await keeper.see(/ = /);
+    await keeper.tap("Save");
+    await keeper.see(/^Count: /);
+  }
+}
+
+/** Imports one tank, bottles as [kit, testsUsed], and readings as [bottle index, days ago, count]. */
+async function seed(keeper, bottleRows, readingRows = []) {
+  const kitTypes = [
+    {
+      id: "mine",
+      name: "Mine",
+      parameter: "alkalinity",
+      unit: "dKH",
+      countKind: "drops",
+      countLabel: "drops",
+      sampleVolumeMl: 5,
+      factorPerStep: 0.5,
+      offset: 0,
+      minCount: 1,
+      maxCount: 40,
+      stepIncrement: 1,
+      nominalTests: 50,
+      revision: 1,
+      updatedAt: STAMP,
+    },
+  ];
+  const bottles = bottleRows.map(([kitTypeId, testsUsed = 0], at) => ({
+    id: `b${at}`,
+    kitTypeId,
+    lot: `L${at}`,
+    openedOn: day(30),
+    expiresOn: "2099-01-01",
+    testsEstimated: 50,
+    testsUsed,
+    updatedAt: STAMP,
+  }));
+  const readings = readingRows.map(([bottle, ago, rawCount], at) => ({
+    id: `r${at}`,
+    tankId: "t",
+    bottleId: `b${bottle}`,
+    kitTypeId: bottles[bottle].kitTypeId,
+    parameter: "alkalinity",
+    rawCount,
+    factorSnapshot: 0.5,
+    offsetSnapshot: 0,
+    kitRevision: 1,
+    takenAt: new Date(Date.now() - ago * 864e5).toISOString(),
+    utcOffsetMinutes: 0,
+    updatedAt: STAMP,
+  }));
+  const tanks = [{ id: "t", name: "Reef", createdAt: STAMP, updatedAt: STAMP }];
+  await keeper.go("/settings");
+  await keeper.importFile(JSON.stringify({ schemaVersion: 1, tanks, kitTypes, bottles, readings }));
+  await keeper.tap("Merge");
+  await keeper.see("Import complete");
+}
+
+async function retireAndFollow(keeper) {
+  await keeper.go("/bottles/b0");
+  await keeper.tap("Retire");
+  await keeper.answer("Retire");
+  await keeper.answer("Add next lot");
+}
+
+const FIVE = [5, 4, 3, 2, 1].map((ago) => [0, ago, 16]);
+
+export const CHECKS = {
+  async "check 1: a fresh install logs 8 drops"(keeper) {
+    await addTank(keeper);
+    await fillBottle(keeper, "api-kh", "A");
+    await logCounts(keeper, "8");
+    await keeper.go("/shelf");
+    await keeper.see(/^1\/50 used/);
+    await keeper.go("/");
+    await keeper.tap(/Reef/);
+    await keeper.see("8.0 dKH");
+  },
+  async "check 2: a factor is corrected, then restored"(keeper) {
+    await seed(keeper, [["mine"]], FIVE);
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("8.0 dKH");
+    await keeper.go("/kits/mine/correct");
+    await keeper.type("Factor", "0.6");
+    await keeper.see("5 readings will be re-derived");
+    await keeper.tap("Re-derive");
+    await keeper.see("5 readings re-derived");
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("9.6 dKH");
+    await keeper.see("re-derived (factor was 0.5)");
+    await keeper.go("/readings/r0");
+    await keeper.see("16 × 0.6 = 9.6 dKH; logged as 8.0");
+    await keeper.go("/kits/mine");
+    await keeper.tap("Restore count × 0.5");
+    await keeper.tap("Re-derive");
+    await keeper.see("factor 0.6 → 0.5");
+    await keeper.see("Restore count × 0.6");
+  },
+  async "check 3: a lot step of +0.50"(keeper) {
+    await seed(
+      keeper,
+      [["hanna-hi772"]],
+      [
+        [0, 3, 8],
+        [0, 2, 8.2],
+        [0, 1, 8.1],
+      ],
+    );
+    await retireAndFollow(keeper);
+    await fillBottle(keeper, null, "B");
+    await logCounts(keeper, "8.6", "8,7", "8.5");
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("+0.50 dKH, n=3/3");
+  },
+  async "check 4: an expired bottle warns, saves and is shaded"(keeper) {
+    await seed(keeper, []);
+    await fillBottle(keeper, "salifert-kh", "A", day(9), day(1));
+    await logCounts(keeper, "0.48");
+    await keeper.see("Expired bottle");
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("8.0 dKH");
+    await keeper.seeId("expired-shading");
+  },
+  async "check 6: a kit offset needs three pairs"(keeper) {
+    await seed(
+      keeper,
+      [["mine"], ["hanna-hi772"]],
+      [3, 2, 1].flatMap((ago) => [
+        [0, ago, 16],
+        [1, ago - 0.01, 7.7],
+      ]),
+    );
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("Hanna HI772 Alkalinity reads −0.3 dKH vs Mine (3 pairs)");
+    await keeper.go("/readings/r5");
+    await keeper.tap("Delete reading");
+    await keeper.answer("Delete");
+    await keeper.gone("Trace");
+    await keeper.go("/tanks/t/alkalinity");
+    await keeper.see("Not enough pairs");
+  },
+  async "check 7: the estimate is carried"(keeper) {
+    await seed(keeper, [["api-kh", 62]]);
+    await retireAndFollow(keeper);
+    await keeper.holds("Tests estimated", "62");
+  },
+  async "check 11: an expiry before the open date is blocked"(keeper) {
+    await fillBottle(keeper, "api-kh", "A", day(2), day(5));
+    await keeper.see("The expiry cannot be before the open date.");
+  },
+};
+
+export { FIVE, seed };
