@@ -4,7 +4,7 @@ const project = (platform) => ({
   testMatch: ["<rootDir>/tests/**/*.test.ts"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
   transform: {
-    "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }],
+    "\\.m?[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }],
   },
   moduleNameMapper: {
     "^@/assets/(.*)$": "<rootDir>/assets/$1",

@@ -91,3 +91,27 @@ test("a second tab is told to close the first", async ({ keeper, context }) => {
   await expect(second.getByText(/open in another tab/)).toBeVisible();
   await keeper.see("No tanks yet");
 });
+
+const SCREENS =
+  `/ /log /shelf /settings /tanks/new /tanks/display /tanks/display/alkalinity /kits /kits/new
+  /readings/reading-000101 /readings/reading-000101/edit /bottles/salifert-kh-3 /bottles/new?kit=api-kh
+  /kits/salifert-kh /kits/half-drop-kh/correct`.split(/\s+/);
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`axe finds nothing serious in ${colorScheme}`, async ({ keeper, page }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await importSample(keeper);
+    const found = [];
+    for (const path of SCREENS) {
+      await keeper.go(path);
+      await page.getByRole("heading").first().waitFor();
+      await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+      await page.addScriptTag({ path: "node_modules/axe-core/axe.min.js" });
+      const { violations } = await page.evaluate(() => (window as any).axe.run());
+      const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
+      found.push(...serious.map(({ id, nodes }) => `${path} ${id} ${nodes[0].html.slice(0, 110)}`));
+    }
+    expect(found).toEqual([]);
+  });
+}

@@ -6,6 +6,7 @@ function keeperOf(page) {
   const keeper = {
     go: (path) => page.goto(path),
     tap: (name) => page.getByRole("button", named(name)).first().click(),
+    pick: (name) => page.getByRole("radio", named(name)).click(),
     answer: (name) => page.getByRole("dialog").getByRole("button", named(name)).click(),
     type: (label, text) => page.getByRole("textbox", named(label)).fill(text),
     holds: (label, text) => expect(page.getByRole("textbox", named(label))).toHaveValue(text),

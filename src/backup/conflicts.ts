@@ -2,7 +2,7 @@ import type { Bottle } from "@/bottles/bottle";
 import { conversionOf, sameConversion } from "@/kits/conversion";
 import type { Correction } from "@/kits/history";
 import { type Kit, kitProblem, sameMeasure } from "@/kits/kit";
-import { greatest } from "d3-array";
+import { ascending, greatest } from "d3-array";
 
 /** The later `updatedAt` wins, and a tie keeps the local record. */
 export function later<Row extends { updatedAt: number }>(local: Row, incoming: Row): Row {
@@ -47,7 +47,7 @@ export function mergeBottle(
   const moves = history.filter(({ movedBottleIds }) => movedBottleIds.includes(local.id));
   const lastMove = greatest(
     moves,
-    (a: Correction, b: Correction) => a.correctedAt - b.correctedAt || (a.id < b.id ? -1 : 1),
+    (a: Correction, b: Correction) => a.correctedAt - b.correctedAt || ascending(a.id, b.id),
   );
   // A kit that no move explains was set by hand in the file, and goes with its record.
   const explained = moves.some(({ before, after }) =>

@@ -50,8 +50,6 @@ export function Row(props: Props): ReactNode {
     <Touch
       role={isCheckbox ? "checkbox" : "button"}
       aria-checked={checked}
-      aria-label={glyph && title}
-      accessibilityHint={glyph && detail}
       onPress={onPress}
       disabled={disabled}
       style={styles.row}

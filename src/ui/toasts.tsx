@@ -5,9 +5,11 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toast, ToastProvider } from "react-native-toast-notifications";
 
+// Only the newest toast is drawn. The library's `hideAll` can take the next toast with it.
+let newest = 0;
+
 export function announce(message: string): void {
-  Toast.hideAll();
-  Toast.show(message);
+  Toast.show(message, { id: String(++newest) });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -23,13 +25,17 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
       duration={2500}
       animationDuration={120}
       swipeEnabled={false}
-      renderToast={({ message }) => (
-        <View role="status" style={[styles.toast, { backgroundColor: palette.ink }]}>
-          <Txt size="small" bold centred tone="ground">
-            {message}
-          </Txt>
-        </View>
-      )}
+      renderToast={({ id, message }) =>
+        id !== String(newest) ? (
+          <View />
+        ) : (
+          <View role="status" style={[styles.toast, { backgroundColor: palette.ink }]}>
+            <Txt size="small" bold centred tone="ground">
+              {message}
+            </Txt>
+          </View>
+        )
+      }
     >
       {children}
     </ToastProvider>

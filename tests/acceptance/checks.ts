@@ -120,6 +120,54 @@ export const CHECKS = {
     await keeper.see("factor 0.6 → 0.5");
     await keeper.see("Restore count × 0.6");
   },
+  async "a reference kit is corrected from a standard, after a slip is called out"(keeper) {
+    await seed(keeper, [["api-kh"]], FIVE);
+    await keeper.go("/kits/api-kh/correct");
+    await keeper.type("Factor", "6");
+    await keeper.see("A change of more than 25%");
+    await keeper.tap("Use a reference solution");
+    await keeper.type("Known value (dKH)", "7");
+    await keeper.type("Count (drops)", "14");
+    await keeper.tap(/^Scale/);
+    await keeper.holds("Factor", "0.5");
+    await keeper.tap("Re-derive");
+    await keeper.see("5 readings re-derived");
+    await keeper.go("/readings/r0");
+    await keeper.see("API KH (corrected)");
+    await keeper.see("8.0 dKH");
+  },
+  async "one bottle is corrected alone, and another moves to the right kit"(keeper) {
+    await seed(keeper, [["mine"], ["mine"]], [...FIVE, [1, 0.5, 16]]);
+    await keeper.go("/kits/mine/correct?bottle=b1");
+    await keeper.type("Offset", "1");
+    await keeper.pick("Only some");
+    await keeper.tap("Re-derive");
+    await keeper.see("1 reading re-derived");
+    await keeper.go("/readings/r5");
+    await keeper.see("re-derived (offset was 0)");
+    await keeper.go("/bottles/b0/move");
+    await keeper.tap(/^Salifert KH/);
+    await keeper.see(/has no meaning for Salifert/);
+    await keeper.tap("Choose another kit");
+    await keeper.tap(/^API KH/);
+    await keeper.tap("Re-derive");
+    await keeper.see("5 readings re-derived");
+    await keeper.go("/readings/r0");
+    await keeper.see("16.0 dKH");
+  },
+  async "a colour value is corrected"(keeper) {
+    await seed(keeper, [["salifert-no3"]]);
+    await keeper.go("/log");
+    await keeper.tap("5 ppm");
+    await keeper.tap("Save");
+    await keeper.see(/^Saved/);
+    await keeper.go("/kits/salifert-no3/correct");
+    await keeper.type("Step 2", "6");
+    await keeper.tap("Re-derive");
+    await keeper.see("1 reading re-derived");
+    await keeper.go("/tanks/t/nitrate");
+    await keeper.see("re-derived (colour value was 5)");
+  },
   async "check 3: a lot step of +0.50"(keeper) {
     await seed(
       keeper,

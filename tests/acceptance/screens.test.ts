@@ -19,6 +19,7 @@ const keeper = {
   },
   type: async (label, text) =>
     fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text),
+  pick: async (name) => fireEvent.press(await screen.findByRole("radio", { name }, PATIENCE)),
   see: (text) => screen.findAllByText(text, {}, PATIENCE),
   seeId: (id) => screen.findByTestId(id, {}, PATIENCE),
   gone: (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), PATIENCE),

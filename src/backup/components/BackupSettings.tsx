@@ -9,9 +9,9 @@ import { Aside } from "@/ui/Txt";
 import type { ReactNode } from "react";
 
 const EXPORTS = [
-  { kind: "zip", title: "Export zip", detail: "Everything, with photos" },
-  { kind: "json", title: "Export JSON", detail: "Everything but photos" },
-  { kind: "csv", title: "Export CSV", detail: "For a spreadsheet; not a backup" },
+  { kind: "zip", title: "Export zip" },
+  { kind: "json", title: "Export JSON" },
+  { kind: "csv", title: "Export CSV" },
 ] as const;
 
 export function BackupSettings(): ReactNode {
@@ -19,11 +19,14 @@ export function BackupSettings(): ReactNode {
   const { busy, progress, pending, outcome } = transfer;
   return (
     <>
-      <Group title="Backup">
-        {EXPORTS.map(({ kind, ...words }) => (
+      <Group
+        title="Backup"
+        footnote="A zip holds everything, and JSON all but photos. CSV is for spreadsheets and cannot be imported."
+      >
+        {EXPORTS.map(({ kind, title }) => (
           <Row
             key={kind}
-            {...words}
+            title={title}
             glyph="share-outline"
             disabled={busy}
             onPress={() => transfer.exportAs(kind)}
@@ -31,7 +34,6 @@ export function BackupSettings(): ReactNode {
         ))}
         <Row
           title="Import"
-          detail="A JSON or zip export"
           glyph="download-outline"
           disabled={busy}
           onPress={transfer.chooseFile}
