@@ -11,17 +11,17 @@ export async function preparePhoto(uri: string): Promise<DraftPhoto> {
   const context = ImageManipulator.manipulate(uri);
   try {
     // Measured once upright: a camera's own width and height can be swapped.
-    let image = await context.renderAsync();
+    const upright = await context.renderAsync();
+    let image = upright;
     const { width, height } = image;
     const scale = LONG_EDGE / Math.max(width, height);
     if (scale < 1) {
-      image.release();
       const fit = (edge: number): number => Math.max(Math.round(edge * scale), 1);
       image = await context.resize({ width: fit(width), height: fit(height) }).renderAsync();
     }
     const saved = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true })
-      .finally(() => image.release());
+      .finally(() => new Set([upright, image]).forEach((each) => each.release()));
     const bytes = await readTemporary(saved.uri).finally(() => discardTemporary(saved.uri));
     return { bytes, preview: `data:image/jpeg;base64,${saved.base64}` };
   } finally {

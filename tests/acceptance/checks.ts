@@ -184,6 +184,28 @@ export const CHECKS = {
     await keeper.go("/tanks/t/alkalinity");
     await keeper.see("+0.50 dKH, n=3/3");
   },
+  async "a trace that can't tell leads to a retest, which points to the tank"(keeper) {
+    await seed(keeper, [["mine"], ["mine"]], [...FIVE, [0, 0.01, 12]]);
+    await keeper.go("/readings/r5");
+    await keeper.see("−2.0 dKH, 4 drops");
+    await keeper.tap("Retest with another bottle");
+    await keeper.see("Mine, lot L1");
+    await keeper.type("Count", "12");
+    await keeper.tap("Save");
+    await keeper.see(/^Saved/);
+    await keeper.go("/readings/r5");
+    await keeper.see("Points to the tank");
+  },
+  async "a leaflet that differs leads to a custom kit and back to the bottle"(keeper) {
+    await keeper.go("/bottles/new?kit=api-kh");
+    await keeper.type("Lot", "A");
+    await keeper.tap("My leaflet differs");
+    await keeper.type("Factor", "0,5");
+    await keeper.tap("Save");
+    await keeper.gone("Check against the leaflet");
+    await keeper.see("16 drops = 8.0 dKH");
+    await keeper.holds("Lot", "A");
+  },
   async "check 4: an expired bottle warns, saves and is shaded"(keeper) {
     await seed(keeper, []);
     await fillBottle(keeper, "salifert-kh", "A", day(9), day(1));

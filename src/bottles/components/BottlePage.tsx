@@ -2,6 +2,7 @@ import type { Reagent } from "@/bottles/bottle";
 import { deleteBottle, restoreBottle } from "@/bottles/bottleStore";
 import { BottleRow } from "@/bottles/components/BottleRow";
 import { askToRetire, openNextLot } from "@/bottles/retiring";
+import { CorrectRow } from "@/kits/components/CorrectRow";
 import { workedExample } from "@/kits/wording";
 import { dayOf, formatDay, momentAt } from "@/measures/calendar";
 import { useLogAction } from "@/storage/useLogAction";
@@ -68,16 +69,7 @@ export function BottlePage({ reagent, hasReadings }: Props): ReactNode {
           detail={workedExample(kit)}
           onPress={() => router.push({ pathname: "/kits/[id]", params: { id: kit.id } })}
         />
-        <Row
-          glyph="git-compare-outline"
-          title="Correct conversion"
-          onPress={() =>
-            router.push({
-              pathname: "/kits/[id]/correct",
-              params: { id: kit.id, bottle: bottle.id },
-            })
-          }
-        />
+        <CorrectRow id={kit.id} bottle={bottle.id} />
         <Row
           glyph="swap-horizontal"
           title="Move to another kit"

@@ -1,3 +1,4 @@
+import { CorrectRow } from "@/kits/components/CorrectRow";
 import { KitFacts } from "@/kits/components/KitFacts";
 import type { Kit } from "@/kits/kit";
 import { deleteKit } from "@/kits/kitStore";
@@ -39,13 +40,7 @@ export function KitPage({ kit, inUse, children }: Props): ReactNode {
       <Group
         footnote={inUse && !kit.isBuiltIn ? "A kit with a bottle cannot be deleted." : undefined}
       >
-        {inUse && (
-          <Row
-            glyph="git-compare-outline"
-            title="Correct conversion"
-            onPress={() => router.push({ pathname: "/kits/[id]/correct", params })}
-          />
-        )}
+        {inUse && <CorrectRow id={kit.id} />}
         {!kit.isBuiltIn && (
           <Row
             glyph="create-outline"

@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1.5,
   },
-  swatch: { flexGrow: 0, minWidth: "18.5%" },
+  swatch: { flexGrow: 0, minWidth: "18%" },
   between: { borderStyle: "dashed" },
 });

@@ -1,4 +1,5 @@
 import { expiryTest } from "@/bottles/bottle";
+import { CorrectRow } from "@/kits/components/CorrectRow";
 import { formatCount, formatSum, formatValue } from "@/kits/wording";
 import { formatDay, formatMoment } from "@/measures/calendar";
 import { formatFigure } from "@/measures/numbers";
@@ -68,16 +69,7 @@ export function ReadingPage({ found: { reading, tank, bottle, kit }, children }:
           <Fact label="Offset">{formatFigure(kit.offset)}</Fact>
         )}
         {reading.note !== null && <Fact label="Note">{reading.note}</Fact>}
-        <Row
-          glyph="git-compare-outline"
-          title="Correct conversion"
-          onPress={() =>
-            router.push({
-              pathname: "/kits/[id]/correct",
-              params: { id: kit.id, bottle: bottle.id },
-            })
-          }
-        />
+        <CorrectRow id={kit.id} bottle={bottle.id} />
       </Group>
       <Group title="Bottle">
         <Row
