@@ -1,6 +1,6 @@
 import type { Records } from "@/backup/format";
 import { type Report, mapInChunks } from "@/backup/progress";
-import { expiryTest } from "@/bottles/bottle";
+import { type Reagent, expiryTest } from "@/bottles/bottle";
 import { withKits } from "@/bottles/bottleStore";
 import { deriveValue } from "@/kits/conversion";
 import { isoWithOffset } from "@/measures/calendar";
@@ -10,51 +10,45 @@ import { stillThere } from "@/storage/failures";
 import { byId } from "@/storage/records";
 import { unparse } from "papaparse";
 
-const COLUMNS =
-  "tank parameter takenAt rawCount factor value unit kit lot expiresOn expiredAtRead".split(" ");
+const HEADER = "tank,parameter,takenAt,rawCount,factor,value,unit,kit,lot,expiresOn,expiredAtRead";
 
 /** A spreadsheet would run text that starts like this as a formula. */
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
 
-function asText(text: string): string {
-  return FORMULA.test(text) ? `'${text}` : text;
+/** The keeper's text as a cell. Every other cell is a number, a date or a fixed word. */
+function textCell(text: string): string {
+  // Where the list separator is a semicolon or a tab, unquoted text could be split into a formula.
+  return unparse([[FORMULA.test(text) ? `'${text}` : text]], { quotes: /[;\t]/.test(text) });
+}
+
+/** Makes the writer of the cells from `rawCount` to `expiredAtRead`. A bottle gives few distinct counts. */
+function cellsFor({ bottle, kit }: Reagent): (reading: Reading) => string {
+  const factor = kit.colourSteps ? "" : plainDigits(kit.factorPerStep);
+  const label = [kit.unit, textCell(kit.name), textCell(bottle.lot), bottle.expiresOn].join();
+  const isExpired = expiryTest(bottle);
+  const byCount = new Map<number, string>();
+  return (reading) => {
+    const { rawCount } = reading;
+    if (!byCount.has(rawCount)) {
+      const value = plainDigits(deriveValue(kit, rawCount));
+      byCount.set(rawCount, [plainDigits(rawCount), factor, value, label].join());
+    }
+    return `${byCount.get(rawCount)},${isExpired(reading)}`;
+  };
 }
 
 export async function toCsv(
   { tanks, kitTypes, bottles, readings }: Records,
   report: Report,
 ): Promise<string> {
-  const tankNames = new Map(tanks.map(({ id, name }) => [id, asText(name)]));
-  const reagents = new Map(
-    withKits(bottles, byId(kitTypes)).map((reagent) => [
-      reagent.bottle.id,
-      { ...reagent, isExpired: expiryTest(reagent.bottle) },
-    ]),
+  const tankCells = new Map(tanks.map(({ id, name }) => [id, textCell(name)]));
+  const writers = new Map(
+    withKits(bottles, byId(kitTypes)).map((reagent) => [reagent.bottle.id, cellsFor(reagent)]),
   );
-  const written = new Map<number, string>();
-  const digits = (figure: number): string => {
-    if (!written.has(figure)) written.set(figure, plainDigits(figure));
-    return written.get(figure) ?? "";
-  };
-
-  const rowOf = (reading: Reading): unknown[] => {
-    const { bottle, kit, isExpired } = stillThere(reagents.get(reading.bottleId), "bottle");
-    return [
-      tankNames.get(reading.tankId),
-      reading.parameter,
-      isoWithOffset(reading),
-      digits(reading.rawCount),
-      kit.colourSteps ? "" : digits(kit.factorPerStep),
-      digits(deriveValue(kit, reading.rawCount)),
-      kit.unit,
-      asText(kit.name),
-      asText(bottle.lot),
-      bottle.expiresOn,
-      isExpired(reading),
-    ];
+  const rowOf = (reading: Reading): string => {
+    const rest = stillThere(writers.get(reading.bottleId), "bottle")(reading);
+    return [tankCells.get(reading.tankId), reading.parameter, isoWithOffset(reading), rest].join();
   };
   const rows = await mapInChunks(readings, rowOf, (fraction) => report("Writing", fraction));
-  // Where the list separator is a semicolon or a tab, unquoted text could be split into a formula.
-  const quotes = (cell: unknown): boolean => typeof cell === "string" && /[;\t]/.test(cell);
-  return `\uFEFF${unparse([COLUMNS, ...rows], { newline: "\r\n", quotes })}\r\n`;
+  return `\uFEFF${[HEADER, ...rows].join("\r\n")}\r\n`;
 }

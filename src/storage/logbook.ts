@@ -1,5 +1,8 @@
 import { createQueue } from "@/storage/queue";
-import type { SQLiteBindValue, SQLiteDatabase } from "expo-sqlite";
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
+
+/** Statements are prepared once, except a batch's, whose text differs with its size. */
+const MOST_PARAMS_KEPT = 20;
 
 export type Sql = {
   all<Row>(source: string, params?: SQLiteBindValue[]): Promise<Row[]>;
@@ -24,14 +27,18 @@ export type Logbook = {
 export function logbookOn(connection: SQLiteDatabase): Logbook {
   const queue = createQueue();
   let edition = 0;
+  const prepared = new Map<string, SQLiteStatement>();
 
   async function all<Row>(source: string, params: SQLiteBindValue[] = []): Promise<Row[]> {
-    const statement = await connection.prepareAsync(source);
+    const statement = prepared.get(source) ?? (await connection.prepareAsync(source));
+    prepared.delete(source);
     try {
-      return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+      if (params.length <= MOST_PARAMS_KEPT) prepared.set(source, statement);
+      return rows;
     } finally {
       // Finalizing repeats a failure in vaguer words, which would hide "disk is full".
-      await statement.finalizeAsync().catch(() => undefined);
+      if (!prepared.has(source)) await statement.finalizeAsync().catch(() => undefined);
     }
   }
 

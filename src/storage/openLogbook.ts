@@ -24,7 +24,8 @@ export async function openLogbook(name: string = "reef-log.db"): Promise<Logbook
     if (!/NoModificationAllowedError/.test(String(error))) throw error;
     throw new Refusal("Your log is open in another tab. Close that tab, then try again.");
   });
-  await connection.execAsync("PRAGMA foreign_keys = ON");
+  // Up to 32 MB of pages. With the default 2 MB, a large import rewrites its indexes many times over.
+  await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000");
   const log = logbookOn(connection);
   await migrateLogbook(log, MIGRATIONS);
   askToKeepStorage();

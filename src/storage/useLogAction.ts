@@ -10,23 +10,23 @@ export type LogAction = {
     task: (log: Logbook) => Promise<Result>,
     done?: (result: Result) => void,
   ): Promise<void>;
-  busy: boolean;
+
   failure: string | null;
 };
 
 export function useLogAction(): LogAction {
   const log = useLogbook();
   const client = useQueryClient();
-  // A double tap arrives before `busy` has rendered.
+  // Not state: a double tap arrives before the next render.
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+
   const [failure, setFailure] = useState<string | null>(null);
 
   const run: LogAction["run"] = async (task, done) => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
-    setFailure(null);
+
+    if (failure !== null) setFailure(null);
     try {
       const result = await task(log);
       await client.invalidateQueries({ queryKey: ["log"] });
@@ -35,8 +35,7 @@ export function useLogAction(): LogAction {
       setFailure(explainFailure(error));
     } finally {
       running.current = false;
-      setBusy(false);
     }
   };
-  return { run, busy, failure };
+  return { run, failure };
 }

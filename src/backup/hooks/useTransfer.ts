@@ -28,7 +28,8 @@ const IMPORTED: Outcome = {
 };
 
 export function useTransfer(): Transfer {
-  const { run, busy, failure } = useLogAction();
+  const { run, failure } = useLogAction();
+  const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<Transfer["progress"]>(null);
   const [pending, setPending] = useState<PendingImport | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
@@ -43,8 +44,12 @@ export function useTransfer(): Transfer {
 
   function start(task: (log: Logbook) => Promise<Outcome | null>): void {
     void run((log) => {
+      setBusy(true);
       setOutcome(null);
-      return task(log).finally(() => setProgress(null));
+      return task(log).finally(() => {
+        setBusy(false);
+        setProgress(null);
+      });
     }, setOutcome);
   }
 

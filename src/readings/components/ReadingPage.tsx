@@ -12,7 +12,7 @@ import { useLogAction } from "@/storage/useLogAction";
 import { askToDelete } from "@/ui/askToDelete";
 import { Callout } from "@/ui/Callout";
 import { Group } from "@/ui/Group";
-import { HeaderActions } from "@/ui/HeaderActions";
+import { HeaderActions } from "@/ui/header";
 import { Pile } from "@/ui/layout";
 import { goBack } from "@/ui/leaving";
 import { Page } from "@/ui/Page";

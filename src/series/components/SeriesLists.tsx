@@ -9,11 +9,11 @@ import { type Series, reagentOf } from "@/series/series";
 import { PagedGroup } from "@/ui/PagedGroup";
 import { Row } from "@/ui/Row";
 import { Aside } from "@/ui/Txt";
-import type { ReactNode } from "react";
+import { type ReactNode, memo } from "react";
 
 type Props = { series: Series; changes: LotChange[]; unit: Unit };
 
-export function SeriesLists({ series, changes, unit }: Props): ReactNode {
+function Lists({ series, changes, unit }: Props): ReactNode {
   const lotOf = (point: Point | undefined): string | undefined =>
     point && reagentOf(series, point).bottle.lot;
   return (
@@ -53,3 +53,5 @@ export function SeriesLists({ series, changes, unit }: Props): ReactNode {
     </>
   );
 }
+
+export const SeriesLists = memo(Lists);

@@ -2,34 +2,32 @@ import { parameterName } from "@/measures/parameters";
 import { KitChips, OffsetBanner } from "@/series/components/KitComparison";
 import { ScrubChart } from "@/series/components/ScrubChart";
 import { SeriesLists } from "@/series/components/SeriesLists";
-import { type RangedSeries, useRangedSeries } from "@/series/hooks/useSeries";
+import type { RangedSeries } from "@/series/hooks/useSeries";
 import { lotChangesOf } from "@/series/lotSteps";
-import type { SeriesKey } from "@/series/points";
 import { RANGES, RANGE_NAMES, type Range } from "@/series/ranges";
 import { reagentOf } from "@/series/series";
 import { useLotWindow, useShownUnit } from "@/settings/usePreferences";
+import { HeaderTitle } from "@/ui/header";
 import { Panel } from "@/ui/layout";
-import { Loaded } from "@/ui/Loaded";
 import { Page } from "@/ui/Page";
 import { Prompt } from "@/ui/Prompt";
 import { Segments } from "@/ui/Segments";
 import { Txt } from "@/ui/Txt";
-import { useAfterPaint } from "@/ui/useAfterPaint";
-import { Stack, router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { router } from "expo-router";
+import { type ReactNode, memo, useDeferredValue, useMemo, useState } from "react";
 
-type Props = { seriesKey: SeriesKey; found: RangedSeries; onRange: (range: Range) => void };
+type Props = { found: RangedSeries; onRange: (range: Range) => void };
 
-function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
-  const { tank, range, kits } = found;
+function RangedPage({ found, onRange }: Props): ReactNode {
+  const { seriesKey, tank, range, kits } = found;
   const { parameter } = seriesKey;
   const unit = useShownUnit(parameter);
   const windowN = useLotWindow();
   const [hidden, setHidden] = useState<string[]>([]);
-  const painted = useAfterPaint();
+
   const compares = kits.length > 1;
 
-  const { series, changes } = useMemo(() => {
+  const view = useMemo(() => {
     const whole = found.series;
     const off = compares ? hidden : [];
     const points = off.length
@@ -38,10 +36,12 @@ function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
     const shown = lotChangesOf(whole, windowN).filter(({ kit }) => !off.includes(kit.id));
     return { series: { ...whole, points }, changes: shown };
   }, [found, compares, hidden, windowN]);
+  // What is below the chart follows it, and does not hold it up.
+  const listed = useDeferredValue<typeof view | null>(view, null);
 
   return (
     <Page>
-      <Stack.Screen options={{ title: `${parameterName(parameter)} · ${tank.name}` }} />
+      <HeaderTitle>{`${parameterName(parameter)} · ${tank.name}`}</HeaderTitle>
       {kits.length === 0 ? (
         <Prompt
           glyph="analytics-outline"
@@ -61,8 +61,8 @@ function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
             value={range}
             onChange={onRange}
           />
-          {series.points.length > 0 ? (
-            <ScrubChart series={series} changes={changes} kits={kits} unit={unit} />
+          {view.series.points.length > 0 ? (
+            <ScrubChart {...view} kits={kits} unit={unit} />
           ) : (
             <Panel>
               <Txt centred tone="quiet">
@@ -73,23 +73,13 @@ function SeriesPage({ seriesKey, found, onRange }: Props): ReactNode {
             </Panel>
           )}
           {compares && <KitChips kits={kits} hidden={hidden} onHide={setHidden} />}
-          {painted && compares && (
-            <OffsetBanner seriesKey={seriesKey} hidden={hidden} unit={unit} />
-          )}
-          {painted && <SeriesLists series={series} changes={changes} unit={unit} />}
+          {listed && compares && <OffsetBanner seriesKey={seriesKey} hidden={hidden} unit={unit} />}
+          {listed && <SeriesLists {...listed} unit={unit} />}
         </>
       )}
     </Page>
   );
 }
 
-export function SeriesLoader({
-  range,
-  ...page
-}: Omit<Props, "found"> & { range: Range | undefined }): ReactNode {
-  return (
-    <Loaded query={useRangedSeries(page.seriesKey, range)}>
-      {(found) => <SeriesPage {...page} found={found} />}
-    </Loaded>
-  );
-}
+/** While another range loads, the one on screen is not drawn again. */
+export const SeriesPage = memo(RangedPage);

@@ -9,12 +9,12 @@ import { useLogAction } from "@/storage/useLogAction";
 import { askToDelete } from "@/ui/askToDelete";
 import { Callout } from "@/ui/Callout";
 import { Group } from "@/ui/Group";
-import { HeaderActions } from "@/ui/HeaderActions";
+import { HeaderActions, HeaderTitle } from "@/ui/header";
 import { goBack } from "@/ui/leaving";
 import { Page } from "@/ui/Page";
 import { Pill } from "@/ui/Pill";
 import { Row } from "@/ui/Row";
-import { Stack, router } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 type RowProps = { id: string; parameter: Parameter; latest: Latest | undefined };
@@ -54,7 +54,7 @@ export function TankPage({ tank: { id, name }, latest }: TankOverview): ReactNod
         />
       }
     >
-      <Stack.Screen options={{ title: name }} />
+      <HeaderTitle>{name}</HeaderTitle>
       <HeaderActions
         noun="tank"
         onEdit={() => router.push({ pathname: "/tanks/[id]/edit", params: { id } })}

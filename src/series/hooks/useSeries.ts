@@ -12,6 +12,7 @@ import { findTank } from "@/tanks/tankStore";
 export type TankOverview = { tank: Tank; latest: Map<Parameter, Latest> };
 
 export type RangedSeries = {
+  seriesKey: SeriesKey;
   tank: Tank;
   range: Range;
   series: Series;
@@ -27,15 +28,21 @@ export function useTankOverview(id: string): LogQuery<TankOverview> {
 }
 
 /** With no range asked for: 90 days, or all when those are empty. */
-export function useRangedSeries(key: SeriesKey, asked: Range | undefined): LogQuery<RangedSeries> {
+export function useRangedSeries(
+  tankId: string,
+  parameter: Parameter | undefined,
+  asked: Range | undefined,
+): LogQuery<RangedSeries> {
   return useLogQuery(
-    ["series", key, asked],
+    ["series", tankId, parameter, asked],
     async (sql) => {
-      const tank = await findTank(sql, key.tankId);
-      if (!tank) return undefined;
+      const tank = await findTank(sql, tankId);
+      if (!tank || !parameter) return undefined;
+      const key = { tankId, parameter };
       const catalogue = await listKits(sql);
       const kits = await listSeriesKits(sql, catalogue, key);
       const read = async (range: Range): Promise<RangedSeries> => ({
+        seriesKey: key,
         tank,
         range,
         kits,

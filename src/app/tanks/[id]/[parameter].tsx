@@ -1,19 +1,19 @@
 import { asParameter } from "@/measures/parameters";
-import { SeriesLoader } from "@/series/components/SeriesPage";
-import { asRange } from "@/series/ranges";
-import { NothingHere } from "@/ui/Loaded";
+import { SeriesPage } from "@/series/components/SeriesPage";
+import { useRangedSeries } from "@/series/hooks/useSeries";
+import { type Range, asRange } from "@/series/ranges";
+import { Loaded } from "@/ui/Loaded";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+function showRange(range: Range): void {
+  router.setParams({ range });
+}
+
 export default function SeriesRoute(): ReactNode {
   const link = useLocalSearchParams<{ id: string; parameter: string; range?: string }>();
-  const parameter = asParameter(link.parameter);
-  if (!parameter) return <NothingHere />;
+  const query = useRangedSeries(link.id, asParameter(link.parameter), asRange(link.range));
   return (
-    <SeriesLoader
-      seriesKey={{ tankId: link.id, parameter }}
-      range={asRange(link.range)}
-      onRange={(range) => router.setParams({ range })}
-    />
+    <Loaded query={query}>{(found) => <SeriesPage found={found} onRange={showRange} />}</Loaded>
   );
 }
