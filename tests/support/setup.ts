@@ -8,6 +8,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [{ decimalSeparator: ".", digitGroupingSeparator: "," }]),
 }));
