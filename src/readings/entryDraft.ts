@@ -17,7 +17,7 @@ export function typeMoment(moment: Moment): TypedMoment {
   return { day: dayOf(moment), clock: clockOf(moment) };
 }
 
-export type EntryRules = {
+type EntryRules = {
   count: z.ZodType<number, string>;
   when: z.ZodType<Moment | null, TypedMoment | null>;
   entry: z.ZodType<CheckedEntry, TypedEntry>;

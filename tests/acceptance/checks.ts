@@ -1,4 +1,6 @@
 // The acceptance checks, written once. Jest and Playwright each supply the keeper who works the screens.
+import sample from "../fixtures/two-tanks.json";
+
 const day = (ago) => new Date(Date.now() - ago * 864e5).toLocaleDateString("sv");
 const STAMP = "2026-01-01T00:00:00Z";
 
@@ -30,25 +32,7 @@ async function logCounts(keeper, ...counts) {
 
 /** Imports one tank, bottles as [kit, testsUsed], and readings as [bottle index, days ago, count]. */
 async function seed(keeper, bottleRows, readingRows = []) {
-  const kitTypes = [
-    {
-      id: "mine",
-      name: "Mine",
-      parameter: "alkalinity",
-      unit: "dKH",
-      countKind: "drops",
-      countLabel: "drops",
-      sampleVolumeMl: 5,
-      factorPerStep: 0.5,
-      offset: 0,
-      minCount: 1,
-      maxCount: 40,
-      stepIncrement: 1,
-      nominalTests: 50,
-      revision: 1,
-      updatedAt: STAMP,
-    },
-  ];
+  const kitTypes = [{ ...sample.kitTypes[0], id: "mine", name: "Mine" }];
   const bottles = bottleRows.map(([kitTypeId, testsUsed = 0], at) => ({
     id: `b${at}`,
     kitTypeId,
@@ -233,6 +217,49 @@ export const CHECKS = {
     await keeper.go("/tanks/t/alkalinity");
     await keeper.see("Not enough pairs");
   },
+  async "a slip of the parameter picker loses nothing that was entered"(keeper) {
+    await seed(keeper, [["mine"]], FIVE);
+    await keeper.go("/log");
+    await keeper.type("Count", "17");
+    await keeper.tap("Add note");
+    await keeper.type("Note", "Cloudy");
+    await keeper.tap("Parameter: Alkalinity");
+    await keeper.pick("Calcium");
+    await keeper.see("No bottle for this parameter");
+    await keeper.tap("Parameter: Calcium");
+    await keeper.pick("Alkalinity");
+    await keeper.holds("Count", "17");
+    await keeper.holds("Note", "Cloudy");
+  },
+
+  async "a reading is edited and moved to another bottle, and both counters follow"(keeper) {
+    await seed(keeper, [["mine"], ["mine"]], FIVE);
+    await keeper.go("/readings/r4");
+    await keeper.tap("Edit reading");
+    await keeper.type("Count", "18");
+    await keeper.tap(/^Bottle: Lot L0/);
+    await keeper.pick(/^Lot L1/);
+    await keeper.tap("Save");
+    await keeper.gone("Date");
+    await keeper.see("18 × 0.5 = 9.0 dKH");
+    await keeper.go("/shelf");
+    await keeper.see(/^4\/50 used/);
+    await keeper.see(/^1\/50 used/);
+  },
+
+  async "another unit changes what is shown, and changes back"(keeper) {
+    await seed(keeper, [["mine"]], FIVE);
+    for (const [unit, shown] of [
+      ["meq/L", "2.86 meq/L"],
+      ["dKH", "8.0 dKH"],
+    ]) {
+      await keeper.go("/settings");
+      await keeper.pick(unit);
+      await keeper.go("/tanks/t");
+      await keeper.see(shown);
+    }
+  },
+
   async "check 7: the estimate is carried"(keeper) {
     await seed(keeper, [["api-kh", 62]]);
     await retireAndFollow(keeper);

@@ -53,7 +53,7 @@ export function EditReadingForm({ found }: { found: EditableReading }): ReactNod
       <CountFields
         reagent={{ bottle, kit }}
         draft={draft}
-        rules={rules}
+        before={reading}
         lastCount={reading.rawCount}
       />
       <TimeFields draft={draft} />

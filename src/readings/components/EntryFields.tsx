@@ -3,7 +3,8 @@ import { formatSum, formatValue } from "@/kits/wording";
 import { dayOf, formatDay, momentNow } from "@/measures/calendar";
 import { typedClock, typedDay } from "@/measures/typedDates";
 import { CountControls } from "@/readings/components/CountControls";
-import type { EntryRules, TypedEntry } from "@/readings/entryDraft";
+import { type TypedEntry, entryRules } from "@/readings/entryDraft";
+import type { Reading } from "@/readings/reading";
 import { useShownUnit } from "@/settings/usePreferences";
 import { Callout } from "@/ui/Callout";
 import { Columns } from "@/ui/Columns";
@@ -11,13 +12,14 @@ import { DateField } from "@/ui/DateField";
 import { FieldError } from "@/ui/Field";
 import { Aside, Txt } from "@/ui/Txt";
 import type { Draft } from "@/ui/useDraft";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 type Props = {
   reagent: Reagent;
   draft: Draft<TypedEntry>;
-  rules: EntryRules;
+  /** The reading being edited. */
+  before?: Reading;
   lastCount: number | null;
 };
 
@@ -25,10 +27,11 @@ type Props = {
 export function CountFields({
   reagent: { bottle, kit },
   draft,
-  rules,
+  before,
   lastCount,
 }: Props): ReactNode {
   const unit = useShownUnit(kit.parameter);
+  const rules = useMemo(() => entryRules(kit, before), [kit, before]);
   const { value: text, onChange, error: submitted } = draft.field("count");
   const { data: count, error: wrong } = rules.count.safeParse(text);
   const error = text.trim() ? wrong?.issues[0]?.message : submitted;
