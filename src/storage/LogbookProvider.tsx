@@ -1,8 +1,13 @@
 import type { Logbook } from "@/storage/logbook";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, createContext, use, useState } from "react";
+import { type ReactNode, createContext, use, useEffect, useState } from "react";
+import { AppState } from "react-native";
 
 const LogbookContext = createContext<Logbook | null>(null);
+
+export function reloadScreens(client: QueryClient): Promise<void> {
+  return client.invalidateQueries({ queryKey: ["log"] });
+}
 
 type Props = { log: Logbook; children: ReactNode };
 
@@ -16,6 +21,14 @@ export function LogbookProvider({ log, children }: Props): ReactNode {
         },
       }),
   );
+  // A phone keeps the app open for days, and ages, ranges and expiry depend on today's date.
+  useEffect(() => {
+    const listening = AppState.addEventListener("change", (state) => {
+      if (state === "active") void reloadScreens(client);
+    });
+    return () => listening.remove();
+  }, [client]);
+
   return (
     <LogbookContext value={log}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

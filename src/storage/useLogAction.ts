@@ -1,5 +1,5 @@
 import { explainFailure } from "@/storage/failures";
-import { useLogbook } from "@/storage/LogbookProvider";
+import { reloadScreens, useLogbook } from "@/storage/LogbookProvider";
 import type { Logbook } from "@/storage/logbook";
 import { useQueryClient } from "@tanstack/react-query";
 import { useRef, useState } from "react";
@@ -29,7 +29,7 @@ export function useLogAction(): LogAction {
     if (failure !== null) setFailure(null);
     try {
       const result = await task(log);
-      await client.invalidateQueries({ queryKey: ["log"] });
+      await reloadScreens(client);
       done?.(result);
     } catch (error) {
       setFailure(explainFailure(error));
