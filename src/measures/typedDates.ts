@@ -73,14 +73,17 @@ export const typedClock = z.string().transform((typed, context) => {
 
 /**
  * The moment that a wall-clock time names, or null where the clocks skipped it. A moment from another
- * zone (`before`) is edited in that zone, so travel does not move it.
+ * zone (`before`) is edited in that zone, so travel does not move it. In an hour that the clocks
+ * repeat, it stays on its own side of the change.
  */
 export function momentOnWall(day: Day, clock: string, before?: Moment): Moment | null {
   if (before && dayOf(before) === day && clockOf(before) === clock) return before;
-  if (before && before.utcOffsetMinutes !== momentAt(before.takenAt).utcOffsetMinutes) {
+  if (before) {
     const { utcOffsetMinutes } = before;
     const takenAt = Date.parse(`${day}T${clock}:00Z`) - utcOffsetMinutes * MINUTE_MS;
-    return { takenAt, utcOffsetMinutes };
+    const isLocal = (instant: number): boolean =>
+      momentAt(instant).utcOffsetMinutes === utcOffsetMinutes;
+    if (!isLocal(before.takenAt) || isLocal(takenAt)) return { takenAt, utcOffsetMinutes };
   }
   const moment = momentAt(new Date(`${day}T${clock}:00`).getTime());
   return clockOf(moment) === clock ? moment : null;

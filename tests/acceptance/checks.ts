@@ -71,6 +71,15 @@ async function retireAndFollow(keeper) {
   await keeper.answer("Add next lot");
 }
 
+async function openLatest(keeper, value, moment) {
+  await keeper.go("/");
+  await keeper.tap(/^Reef/);
+  await keeper.tap(/^Alkalinity/);
+  await keeper.tap(value);
+  await keeper.see("Trace");
+  await keeper.see(moment);
+}
+
 const FIVE = [5, 4, 3, 2, 1].map((ago) => [0, ago, 16]);
 
 export const CHECKS = {
@@ -258,6 +267,44 @@ export const CHECKS = {
       await keeper.go("/tanks/t");
       await keeper.see(shown);
     }
+  },
+
+  async "readings keep their order and their clock across a daylight-saving change"(keeper) {
+    // At 01:00 UTC Berlin's clocks went back from 03:00 to 02:00.
+    await keeper.travel("Europe/Berlin", "2026-10-25T00:30:00Z");
+    await addTank(keeper);
+    await fillBottle(keeper, "api-kh", "A", "2026-01-01");
+    await logCounts(keeper, "8");
+    await keeper.travel("Europe/Berlin", "2026-10-25T01:10:00Z");
+    await logCounts(keeper, "9");
+    await openLatest(keeper, /^9.0 dKH/, "25 Oct 2026, 02:10");
+    await keeper.tap("Edit reading");
+    await keeper.type("Date", "2026-03-29");
+    await keeper.tap("Save");
+    await keeper.see("The clocks went forward past this time.");
+    await keeper.type("Date", "2026-10-25");
+    await keeper.type("Time", "02:05");
+    await keeper.tap("Save");
+    await keeper.gone("Date");
+    await openLatest(keeper, /^9.0 dKH/, "25 Oct 2026, 02:05");
+  },
+
+  async "a move across time zones changes no reading's day or expiry"(keeper) {
+    await keeper.travel("America/Los_Angeles", "2026-07-01T05:00:00Z");
+    await addTank(keeper);
+    await fillBottle(keeper, "api-kh", "A", "2026-06-01", "2026-06-30");
+    await logCounts(keeper, "8");
+    await keeper.gone("Expired bottle");
+    await keeper.travel("Pacific/Auckland", "2026-07-01T18:00:00Z");
+    await openLatest(keeper, /^8.0 dKH/, "30 Jun 2026, 22:00");
+    await keeper.tap("Edit reading");
+    await keeper.type("Time", "23:59");
+    await keeper.tap("Save");
+    await keeper.gone("Date");
+    await keeper.see("Open 29 days · not expired · test 1 of this bottle");
+    await logCounts(keeper, "9");
+    await openLatest(keeper, /^9.0 dKH/, "2 Jul 2026, 06:00");
+    await keeper.see("Open 31 days · 2 days past expiry · test 2 of this bottle");
   },
 
   async "check 7: the estimate is carried"(keeper) {

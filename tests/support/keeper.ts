@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
+import { runInThisContext } from "node:vm";
 import { Alert, View } from "react-native";
 
 const PATIENCE = { timeout: 8000 };
@@ -9,6 +10,14 @@ export const alert = jest.spyOn(Alert, "alert").mockImplementation(() => {});
 
 // A dropdown opens once it knows where its button is.
 (View as any).prototype.measureInWindow = (tell) => tell(16, 100, 170, 56);
+
+// Jest gives a test a copy of the environment, and the clock follows the real one.
+const realEnv = runInThisContext("process.env");
+afterEach(() => {
+  if (process.env.TZ) realEnv.TZ = process.env.TZ;
+  else delete realEnv.TZ;
+  jest.useRealTimers();
+});
 
 async function press(role, name) {
   const [control] = await screen.findAllByRole(role, { name }, PATIENCE);
@@ -31,6 +40,10 @@ export const keeper = {
     const button = () => alert.mock.lastCall?.[2].find((each) => each.text === text);
     await waitFor(() => expect(button()).toBeDefined(), PATIENCE);
     await act(async () => button().onPress());
+  },
+  async travel(zone, instant) {
+    realEnv.TZ = zone;
+    jest.setSystemTime(new Date(instant));
   },
   async importFile(text) {
     const file = new File(Paths.cache, "picked.json");
