@@ -1,8 +1,10 @@
 import { test as base, expect } from "@playwright/test";
+import { readFileSync } from "node:fs";
 
-function keeperOf(page) {
+export function keeperOf(page) {
   const named = (name) => ({ name, exact: typeof name === "string" });
   const shown = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
+  let devTools;
   const keeper = {
     go: (path) => page.goto(path),
     tap: (name) => page.getByRole("button", named(name)).first().click(),
@@ -13,10 +15,29 @@ function keeperOf(page) {
     see: (text) => expect(shown(text).first()).toBeVisible(),
     gone: (text) => expect(shown(text)).toHaveCount(0),
     seeId: (id) => expect(page.getByTestId(id)).toBeVisible(),
+    async travel(timezoneId, instant) {
+      devTools ??= await page.context().newCDPSession(page);
+      await devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+      await page.clock.setSystemTime(instant);
+    },
     async choose(button, file) {
       const chooser = page.waitForEvent("filechooser");
       await keeper.tap(button);
       await (await chooser).setFiles(file);
+    },
+    async importSample() {
+      await keeper.go("/settings");
+      await keeper.choose("Import", "tests/fixtures/two-tanks.json");
+      await keeper.tap("Merge");
+      await keeper.see("Import complete");
+    },
+    /** The lines of the file. */
+    async exportCsv() {
+      const download = page.waitForEvent("download");
+      await keeper.tap("Export CSV");
+      return readFileSync(await (await download).path(), "utf8")
+        .trim()
+        .split("\r\n");
     },
     importFile: (text) =>
       keeper.choose("Import", {

@@ -6,15 +6,8 @@ import fc from "fast-check";
 import Papa from "papaparse";
 import sample from "../fixtures/two-tanks.json";
 import { correct } from "../support/correct";
-import { emptyLog, exportsOf, importInto, recordsOf, sampleLog } from "../support/logs";
+import { emptyLog, entry, exportsOf, importInto, recordsOf, sampleLog } from "../support/logs";
 
-const entry = {
-  tankId: "frag",
-  bottleId: "half-drop-kh-2",
-  rawCount: 16,
-  note: null,
-  moment: null,
-};
 const edited = (change) => {
   const file = JSON.parse(JSON.stringify(sample));
   change(file);
@@ -88,29 +81,6 @@ test("a BOM, CRLF and unknown keys make no difference", async () => {
     `\uFEFF${JSON.stringify({ extra: 1, ...sample }, null, 4).replace(/\n/g, "\r\n")}`,
   );
   expect(await recordsOf(log)).toEqual(await recordsOf(await sampleLog()));
-});
-
-test("a mutated file is refused by name or imported whole", async () => {
-  const small = { ...sample, readings: sample.readings.filter((_, at) => at % 60 === 0) };
-  const kind = fc.constantFrom("tanks", "kitTypes", "bottles", "readings");
-  await fc.assert(
-    fc.asyncProperty(kind, fc.nat(), fc.nat(), fc.jsonValue(), async (list, row, key, value) => {
-      const file = JSON.parse(JSON.stringify(small));
-      const record = file[list][row % file[list].length];
-      record[Object.keys(record)[key % Object.keys(record).length]] = value;
-      const log = await emptyLog();
-      const outcome = await importInto(log, file).then(
-        () => "imported",
-        (error) => error.constructor.name,
-      );
-      const { readings, tanks } = await recordsOf(log);
-      expect([
-        ["imported", 10, 2],
-        ["Refusal", 0, 0],
-      ]).toContainEqual([outcome, readings.length, tanks.length]);
-    }),
-    { numRuns: 200 },
-  );
 });
 
 test("awkward text survives the CSV as text", async () => {

@@ -2,6 +2,7 @@ import { applyCorrection } from "@/corrections/applyCorrection";
 import { readBasis } from "@/corrections/basis";
 import { proposeConversion, proposeMove } from "@/corrections/proposal";
 import { scopeOf } from "@/corrections/scope";
+import assert from "node:assert";
 
 export async function propose(log, kitId, change, bottles: any = "all") {
   const basis = await log.read((sql) => readBasis(sql, kitId));
@@ -13,6 +14,6 @@ export async function propose(log, kitId, change, bottles: any = "all") {
 /** `change` is new figures, or the id of the kit to move the bottles to. */
 export async function correct(log, kitId, change, bottles: any = "all") {
   const { proposal } = await propose(log, kitId, change, bottles);
-  if (proposal) expect(await applyCorrection(log, proposal, null)).toBe("applied");
+  if (proposal) assert.equal(await applyCorrection(log, proposal, null), "applied");
   return proposal;
 }

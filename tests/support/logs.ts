@@ -6,6 +6,15 @@ import sample from "../fixtures/two-tanks.json";
 
 const quiet = () => {};
 
+/** A reading that can be saved in the sample log. */
+export const entry = {
+  tankId: "frag",
+  bottleId: "half-drop-kh-2",
+  rawCount: 16,
+  note: null,
+  moment: null,
+};
+
 export const emptyLog = () => openLogbook(":memory:");
 export const recordsOf = (log) => log.read((sql) => readRecords(sql, quiet));
 

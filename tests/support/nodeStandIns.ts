@@ -3,7 +3,11 @@
 import * as fs from "node:fs";
 import { join } from "node:path";
 
-export { randomUUID } from "node:crypto";
+/** Called at each point where work on a file could be cut short. */
+export const files = { beforeStep: () => {} };
+
+let ids = 0;
+export const randomUUID = () => `id-${++ids}`;
 export const Platform = { OS: "android" };
 export const Paths = { document: `file:${process.cwd()}` };
 export const getLocales = () => [{ decimalSeparator: ".", digitGroupingSeparator: "," }];
@@ -31,7 +35,17 @@ export class File extends Directory {
     return fs.statSync(this.path).size;
   }
   bytes = async () => fs.readFileSync(this.path);
-  write = (bytes) => fs.writeFileSync(this.path, bytes);
-  move = async (to) => fs.renameSync(this.path, to.path);
-  delete = () => fs.rmSync(this.path);
+  write(bytes) {
+    fs.writeFileSync(this.path, bytes.subarray(0, 1));
+    files.beforeStep();
+    fs.writeFileSync(this.path, bytes);
+  }
+  async move(to) {
+    files.beforeStep();
+    fs.renameSync(this.path, to.path);
+  }
+  delete() {
+    files.beforeStep();
+    fs.rmSync(this.path);
+  }
 }

@@ -1,0 +1,57 @@
+import { chromium, expect } from "@playwright/test";
+import { writeFileSync } from "node:fs";
+import { generateLog } from "../bench/generateLog.mjs";
+import { keeperOf, test } from "./keeper";
+
+test("a second tab is told to close the first, and opens the log once it has", async ({
+  keeper,
+  page,
+  context,
+}) => {
+  await keeper.importSample();
+  const second = keeperOf(await context.newPage());
+  await second.go("/");
+  await second.see(/open in another tab/);
+  await keeper.go("/");
+  await keeper.see("Display reef");
+  await page.close();
+  await second.tap("Try again");
+  await second.see("Display reef");
+});
+
+test("a browser killed in the middle of an import comes back with the log as it was", async ({
+  baseURL,
+  launchOptions,
+}, info) => {
+  test.slow();
+  const launch = async () => {
+    const context = await chromium.launchPersistentContext(info.outputPath("profile"), {
+      ...launchOptions,
+      baseURL,
+    });
+    const page = await context.newPage();
+    return { context, page, keeper: keeperOf(page) };
+  };
+
+  const first = await launch();
+  await first.keeper.importSample();
+  // Larger than SQLite's cache, so that uncommitted pages reach the file.
+  writeFileSync(info.outputPath("large.json"), generateLog("100y", 1));
+  await first.keeper.choose("Import", info.outputPath("large.json"));
+  await first.page.getByRole("button", { name: "Merge" }).click({ timeout: 120_000 });
+  const { processInfo } = await (
+    await first.context.browser().newBrowserCDPSession()
+  ).send("SystemInfo.getProcessInfo");
+  const nearlyDone = () =>
+    Number(document.querySelector('[aria-label="Merging"]')?.ariaValueNow) >= 80;
+  await first.page.waitForFunction(nearlyDone, null, { timeout: 120_000 });
+  for (const { id } of processInfo) process.kill(id, "SIGKILL");
+
+  const { context, keeper } = await launch();
+  await keeper.go("/");
+  await keeper.see("Display reef");
+  await keeper.gone("Reef");
+  await keeper.go("/settings");
+  expect(await keeper.exportCsv()).toHaveLength(601);
+  await context.close();
+});
