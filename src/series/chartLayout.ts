@@ -2,13 +2,13 @@ import { expiryTest } from "@/bottles/bottle";
 import { deriveIn, deriveValue } from "@/kits/conversion";
 import type { Kit } from "@/kits/kit";
 import type { Unit } from "@/measures/units";
+import { type Hairlines, placeHairlines } from "@/series/hairlines";
 import { type LotChange, formatLotChange } from "@/series/lotSteps";
-import { type Frame, LABEL_CHARACTER, type Size, type Spot, frameFor, thin } from "@/series/plot";
+import { type Frame, type Size, type Spot, frameFor, thin } from "@/series/plot";
 import type { Point } from "@/series/points";
 import { type Line, type Series, linesOf } from "@/series/series";
 
 const SHADE_REACH = 5;
-const LABEL_ROWS = [18, 34];
 
 export type Mark = Spot & { point: Point };
 type Stretch = { from: number; to: number };
@@ -18,9 +18,7 @@ export type ChartLayout = {
   lines: { kit: Kit; marks: Mark[] }[];
   /** Where readings were taken with an expired bottle. */
   shades: Stretch[];
-  hairlines: { x: number; top: number }[];
-  labels: (Spot & { text: string })[];
-};
+} & Hairlines;
 
 function shadesOf(lines: Line[], series: Series, frame: Frame): Stretch[] {
   const isExpired = new Map(
@@ -44,32 +42,6 @@ function shadesOf(lines: Line[], series: Series, frame: Frame): Stretch[] {
     else shades.push({ from, to });
   }
   return shades;
-}
-
-/** Labels the newest changes first, on two rows. One that would collide is left to the list. */
-function hairlinesOf(
-  changes: LotChange[],
-  unit: Unit,
-  frame: Frame,
-): Pick<ChartLayout, "hairlines" | "labels"> {
-  const labels: ChartLayout["labels"] = [];
-  const rows = LABEL_ROWS.map((y) => ({ y, freeUpTo: frame.width }));
-  const hairlines = [...changes].reverse().map((change) => {
-    const x = frame.x(change.first.takenAt);
-    if (rows.every(({ freeUpTo }) => x >= freeUpTo)) return { x, top: frame.top };
-
-    const text = formatLotChange(change, unit);
-    const half = (text.length * LABEL_CHARACTER) / 2;
-    const centre = Math.max(Math.min(x, frame.right - half), half + 4);
-    // On the upper row its hairline would cross a label on the lower one.
-    const row = [...rows].reverse().find(({ freeUpTo }) => centre + half <= freeUpTo);
-    const crosses = row === rows[0] && x >= (rows[1]?.freeUpTo ?? Infinity);
-    if (!row || crosses) return { x, top: frame.top };
-    row.freeUpTo = centre - half - 6;
-    labels.push({ x: centre, y: row.y, text });
-    return { x, top: row.y + 4 };
-  });
-  return { hairlines, labels };
 }
 
 /** Everything that the chart draws, for a series with at least one point. */
@@ -99,7 +71,12 @@ export function layOutChart(
       marks: points.map((point) => markOf(point, kit, unit, frame)),
     })),
     shades: shadesOf(lines, series, frame),
-    ...hairlinesOf(changes, unit, frame),
+    ...placeHairlines(
+      changes,
+      frame,
+      (change) => frame.x(change.first.takenAt),
+      (change) => formatLotChange(change, unit),
+    ),
   };
 }
 

@@ -63,7 +63,7 @@ export function ScrubCard({ point, reagent: { bottle, kit }, unit }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: 16, paddingTop: 12 },
+  card: { gap: 2, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 6 },
   top: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: 4 },
   headline: { flex: 1 },
   photo: { width: 50, height: 50, borderRadius: 8 },

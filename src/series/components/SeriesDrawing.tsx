@@ -7,6 +7,10 @@ import Svg, { Path } from "react-native-svg";
 
 type Props = { layout: ChartLayout; kits: Kit[] };
 
+function upright(lines: ChartLayout["hairlines"], downTo: number): string {
+  return lines.map(({ x, top }) => `M${x.toFixed(1)} ${top}V${downTo}`).join("");
+}
+
 function Drawing({ layout: { frame, lines, shades, hairlines, labels }, kits }: Props): ReactNode {
   const palette = usePalette();
   const { top, bottom } = frame;
@@ -23,10 +27,21 @@ function Drawing({ layout: { frame, lines, shades, hairlines, labels }, kits }: 
       {hairlines.length > 0 && (
         <Path
           testID="lot-hairlines"
-          d={hairlines.map((line) => `M${line.x.toFixed(1)} ${line.top}V${bottom}`).join("")}
+          d={upright(hairlines, bottom)}
           stroke={palette.outline}
           // Years of bottles would otherwise paint over the shading.
           strokeWidth={Math.min(1, 20 / hairlines.length)}
+        />
+      )}
+      {labels.length > 0 && (
+        // A stem says which line a label belongs to.
+        <Path
+          d={upright(
+            hairlines.filter((line) => line.top < top),
+            top,
+          )}
+          stroke={palette.ink}
+          strokeWidth={1.5}
         />
       )}
       {labels.map(({ text, ...spot }) => (
