@@ -59,7 +59,7 @@ export function formatMoment(moment: Moment): string {
 
 export function formatAge(moment: Moment): string {
   const days = daysFrom(dayOf(moment), today());
-  if (days <= 1) return days === 1 ? "yesterday" : "today";
+  if (days <= 1) return days === 1 ? "Yesterday" : "Today";
   if (days < 60) return `${days} days ago`;
   if (days < 730) return `${Math.floor(days / 30)} months ago`;
   return `${counted(Math.floor(days / 365), "year")} ago`;

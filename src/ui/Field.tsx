@@ -34,6 +34,7 @@ export type FieldProps = {
   placeholder?: string;
   keypad?: keyof typeof KEYPADS;
   multiline?: boolean;
+  autoFocus?: boolean;
 };
 
 export function FieldError({ children }: { children?: string | null }): ReactNode {

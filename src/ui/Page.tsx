@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const WIDEST = 640;
 const MARGIN = 16;
+/** With less height than this, at the size of the text, a fixed footer would crowd out the page. */
+const LEAST_FOR_FOOTER = 480;
 
 /** The width of a page's content, known before layout so that a chart draws in the first frame. */
 export function useColumnWidth(): number {
@@ -31,7 +33,8 @@ type Props = { children: ReactNode; footer?: ReactNode };
 export function Page({ children, footer }: Props): ReactNode {
   const palette = usePalette();
   const bottomInset = useBottomInset();
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const fixed = windowHeight / fontScale >= LEAST_FOR_FOOTER;
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const [top, setTop] = useState(0);
   return (
@@ -47,6 +50,7 @@ export function Page({ children, footer }: Props): ReactNode {
       <ScrollView
         // A browser scrolls by keyboard only what can take focus.
         tabIndex={Platform.select({ web: 0 })}
+        testID="page"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.column,
@@ -55,8 +59,9 @@ export function Page({ children, footer }: Props): ReactNode {
         ]}
       >
         {children}
+        {footer && !fixed && <View style={styles.footer}>{footer}</View>}
       </ScrollView>
-      {footer && (
+      {footer && fixed && (
         <View style={[styles.column, styles.footer, { paddingBottom: 12 + bottomInset }]}>
           {footer}
         </View>

@@ -1,5 +1,6 @@
 import { Glyph } from "@/ui/Glyph";
 import { RADIUS } from "@/ui/layout";
+import { nameDialogAround } from "@/ui/nameDialog";
 import { usePalette } from "@/ui/palette";
 import { Touch } from "@/ui/Touch";
 import { Aside, Txt } from "@/ui/Txt";
@@ -66,6 +67,7 @@ export function Picker<Value extends string>({
       )}
       renderItem={(option: Option<Value>) => (
         <Touch
+          ref={(row) => nameDialogAround(row, label)}
           role="radio"
           aria-checked={option.value === value}
           onPress={() => choose(option)}

@@ -1,13 +1,14 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 
-type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
 
 /** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
 export function Touch({ style, ...rest }: Props): ReactNode {

@@ -41,7 +41,7 @@ export function Aside(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  base: { fontFamily: REGULAR, flexShrink: 1 },
+  base: { fontFamily: REGULAR, flexShrink: 1, minWidth: 0 },
   small: { fontSize: 15 },
   body: { fontSize: 17 },
   title: { fontSize: 20, fontFamily: SEMIBOLD },

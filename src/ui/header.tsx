@@ -23,9 +23,18 @@ export function HeaderActions({ noun, onEdit, onDelete }: Props): ReactNode {
         <GlyphButton label={`Delete ${noun}`} glyph="trash-outline" onPress={onDelete} />
       </View>
     );
-    navigation.setOptions({ headerRight });
+    // The browser's header leaves room for one button unless its title may shrink.
+    navigation.setOptions({
+      headerRight,
+      headerTitleContainerStyle: styles.title,
+      headerRightContainerStyle: styles.end,
+    });
   }, [navigation, noun, onEdit, onDelete]);
   return null;
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: "row" } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row" },
+  title: { flexShrink: 1 },
+  end: { flexBasis: "auto" },
+});

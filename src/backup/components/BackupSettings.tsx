@@ -14,6 +14,10 @@ const EXPORTS = [
   { kind: "csv", title: "Export CSV" },
 ] as const;
 
+/** Gives way to progress and results, which belong right under the rows. */
+const GUIDE =
+  "A zip holds everything, and JSON all but photos. CSV is for spreadsheets and cannot be imported.";
+
 export function BackupSettings(): ReactNode {
   const transfer = useTransfer();
   const { busy, progress, pending, outcome } = transfer;
@@ -21,7 +25,7 @@ export function BackupSettings(): ReactNode {
     <>
       <Group
         title="Backup"
-        footnote="A zip holds everything, and JSON all but photos. CSV is for spreadsheets and cannot be imported."
+        footnote={progress || pending || outcome || transfer.failure ? undefined : GUIDE}
       >
         {EXPORTS.map(({ kind, title }) => (
           <Row

@@ -1,15 +1,14 @@
 import { momentNow } from "@/measures/calendar";
 import { PhotoField } from "@/photos/components/PhotoField";
-import type { PhotoDraft } from "@/photos/hooks/usePhotoDraft";
 import { TimeFields } from "@/readings/components/EntryFields";
-import { type TypedEntry, typeMoment } from "@/readings/entryDraft";
+import { typeMoment } from "@/readings/entryDraft";
+import type { PendingEntry } from "@/readings/hooks/useEntry";
 import { Field } from "@/ui/Field";
 import { Glyph, type GlyphName } from "@/ui/Glyph";
 import { Across } from "@/ui/layout";
 import { Touch } from "@/ui/Touch";
 import { Txt } from "@/ui/Txt";
-import type { Draft } from "@/ui/useDraft";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 type ExtraProps = { label: string; name?: string; glyph: GlyphName; onPress: () => void };
@@ -25,14 +24,16 @@ function Extra({ label, name = label, glyph, onPress }: ExtraProps): ReactNode {
   );
 }
 
-type Props = { draft: Draft<TypedEntry>; photo: PhotoDraft };
+/** Time, note and photo: one line until they are wanted. They open above it, so in view. */
+export function LogExtras({ entry }: { entry: PendingEntry }): ReactNode {
+  const { draft, photo, noting } = entry;
+  const { when, note } = draft.values;
 
-/** Time, note and photo: one line until they are wanted. */
-export function LogExtras({ draft, photo }: Props): ReactNode {
-  const [noting, setNoting] = useState(false);
-  const { when } = draft.values;
   return (
     <>
+      <TimeFields draft={draft} />
+      {noting && <Field label="Note" multiline autoFocus={!note} {...draft.field("note")} />}
+      <PhotoField draft={photo} />
       <Across gap={0}>
         <Extra
           label={when ? "Use now" : "Now"}
@@ -40,16 +41,9 @@ export function LogExtras({ draft, photo }: Props): ReactNode {
           glyph="time-outline"
           onPress={() => draft.set({ when: when ? null : typeMoment(momentNow()) })}
         />
-        {!noting && (
-          <Extra label="Add note" glyph="create-outline" onPress={() => setNoting(true)} />
-        )}
+        {!noting && <Extra label="Add note" glyph="create-outline" onPress={entry.openNote} />}
         {!photo.photo && <Extra label="Add photo" glyph="camera-outline" onPress={photo.offer} />}
       </Across>
-      <PhotoField draft={photo} />
-      <TimeFields draft={draft} />
-      {(noting || draft.values.note !== "") && (
-        <Field label="Note" multiline {...draft.field("note")} />
-      )}
     </>
   );
 }

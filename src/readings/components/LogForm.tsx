@@ -69,7 +69,7 @@ export function LogForm({ setup, reagent, entry, onWish, children }: Props): Rea
     >
       {children}
       <CountFields reagent={reagent} draft={draft} lastCount={setup.lastCount} />
-      <LogExtras draft={draft} photo={photo} />
+      <LogExtras entry={entry} />
     </Page>
   );
 }

@@ -5,6 +5,9 @@ import { Pile } from "@/ui/layout";
 import { Picker } from "@/ui/Picker";
 import type { ReactNode } from "react";
 
+/** A longer tank name gets a line to itself. */
+const LONGEST_BESIDE = 20;
+
 type Props = { choices: LogChoices; setup: LogSetup; onWish: (changes: LogWish) => void };
 
 export function LogPickers({ choices, setup, onWish }: Props): ReactNode {
@@ -12,7 +15,7 @@ export function LogPickers({ choices, setup, onWish }: Props): ReactNode {
   const parameters = [...round, ...PARAMETERS.filter((parameter) => !round.includes(parameter))];
   return (
     <Pile>
-      <Columns>
+      <Columns least={setup.tank.name.length > LONGEST_BESIDE ? 280 : undefined}>
         <Picker
           label="Tank"
           options={choices.tanks.map(({ id, name }) => ({ value: id, label: name }))}

@@ -11,6 +11,9 @@ export type PendingEntry = {
   draft: CheckedDraft<TypedEntry, CheckedEntry>;
   photo: PhotoDraft;
   begun: boolean;
+  /** Whether the note's field is open. */
+  noting: boolean;
+  openNote(): void;
   clear(when?: TypedEntry["when"]): void;
 };
 
@@ -19,6 +22,7 @@ export function useEntry(kit: Kit | undefined): PendingEntry {
   const schema = useMemo(() => (kit ? entryRules(kit).entry : z.never()), [kit]);
   const draft = useDraft<TypedEntry, CheckedEntry>(BLANK, schema);
   const photo = usePhotoDraft();
+  const [noting, setNoting] = useState(false);
 
   // A count means nothing to another kit.
   const [countedWith, setCountedWith] = useState(kit?.id);
@@ -31,7 +35,10 @@ export function useEntry(kit: Kit | undefined): PendingEntry {
     draft,
     photo,
     begun: Boolean(draft.values.count || draft.values.note || photo.photo),
+    noting,
+    openNote: () => setNoting(true),
     clear(when = null) {
+      setNoting(false);
       draft.restart({ ...BLANK, when });
       photo.clear();
     },

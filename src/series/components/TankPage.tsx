@@ -25,7 +25,7 @@ function ParameterRow({ id, parameter, latest }: RowProps): ReactNode {
     <Row
       title={parameterName(parameter)}
       value={latest && formatValue(latest.kit, latest.rawCount, unit)}
-      detail={latest ? `${latest.kit.name} · ${formatAge(latest)}` : "No readings yet"}
+      detail={latest ? `${formatAge(latest)} · ${latest.kit.name}` : "No readings yet"}
       onPress={() =>
         router.push({ pathname: "/tanks/[id]/[parameter]", params: { id, parameter } })
       }
