@@ -36,8 +36,15 @@ export function LogForm({ setup, reagent, entry, onWish, children }: Props): Rea
 
   function save(checked: CheckedEntry, advance: boolean): void {
     void run(
-      (log) =>
-        saveReading(log, { ...checked, tankId: tank.id, bottleId: bottle.id }, photo.photo?.bytes),
+      async (log) => {
+        await saveReading(
+          log,
+          { ...checked, tankId: tank.id, bottleId: bottle.id },
+          photo.photo?.bytes,
+        );
+        notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+        announce(`Saved: ${parameterName(parameter)} ${formatValue(kit, checked.rawCount, unit)}`);
+      },
       () => {
         // A round entered after the fact keeps its time until the round ends.
         entry.clear(advance && next ? draft.values.when : null);
@@ -47,8 +54,6 @@ export function LogForm({ setup, reagent, entry, onWish, children }: Props): Rea
             : { tank: tank.id, parameter, bottle: bottle.id },
         );
         Keyboard.dismiss();
-        notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-        announce(`Saved: ${parameterName(parameter)} ${formatValue(kit, checked.rawCount, unit)}`);
       },
     );
   }

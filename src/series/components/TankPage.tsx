@@ -2,7 +2,7 @@ import { formatValue } from "@/kits/wording";
 import { formatAge } from "@/measures/calendar";
 import { CORE_PARAMETERS, PARAMETERS, type Parameter, parameterName } from "@/measures/parameters";
 import { deleteTank } from "@/readings/readingStore";
-import type { TankOverview } from "@/series/hooks/useSeries";
+import { type TankOverview, useChartAhead } from "@/series/hooks/useSeries";
 import type { Latest } from "@/series/latest";
 import { useShownUnit } from "@/settings/usePreferences";
 import { useLogAction } from "@/storage/useLogAction";
@@ -21,6 +21,7 @@ type RowProps = { id: string; parameter: Parameter; latest: Latest | undefined }
 
 function ParameterRow({ id, parameter, latest }: RowProps): ReactNode {
   const unit = useShownUnit(parameter);
+  useChartAhead(id, parameter, latest);
   return (
     <Row
       title={parameterName(parameter)}

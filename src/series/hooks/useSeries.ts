@@ -32,6 +32,7 @@ export function useRangedSeries(
   tankId: string,
   parameter: Parameter | undefined,
   asked: Range | undefined,
+  enabled: boolean = true,
 ): LogQuery<RangedSeries> {
   return useLogQuery(
     ["series", tankId, parameter, asked],
@@ -51,8 +52,19 @@ export function useRangedSeries(
       const found = await read(asked ?? "90d");
       return asked || found.series.points.length > 0 ? found : read("all");
     },
-    { keepShowing: true },
+    { keepShowing: true, enabled },
   );
+}
+
+/** Keeps a parameter's 90-day chart read, so that it opens in its first frame. */
+export function useChartAhead(
+  tankId: string,
+  parameter: Parameter,
+  latest: Latest | undefined,
+): void {
+  // Without a recent reading the chart would show the whole series, which is too much to read on a guess.
+  const recent = latest !== undefined && latest.takenAt >= spanOf("90d").from;
+  useRangedSeries(tankId, parameter, undefined, recent);
 }
 
 export function useWholeLines(key: SeriesKey): LogQuery<Line[]> {
