@@ -54,7 +54,7 @@ test("checks 5, 8 and 10: camera denied, scrub to a photo, delete it", async ({
 
 test("check 9: the CSV has one row per reading", async ({ keeper }) => {
   await keeper.importSample();
-  const lines = await keeper.exportCsv();
+  const lines = await keeper.csvLines();
   expect(lines[0]).toBe(
     "tank,parameter,takenAt,rawCount,factor,value,unit,kit,lot,expiresOn,expiredAtRead",
   );

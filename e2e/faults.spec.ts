@@ -52,6 +52,6 @@ test("a browser killed in the middle of an import comes back with the log as it 
   await keeper.see("Display reef");
   await keeper.gone("Reef");
   await keeper.go("/settings");
-  expect(await keeper.exportCsv()).toHaveLength(601);
+  expect(await keeper.csvLines()).toHaveLength(601);
   await context.close();
 });

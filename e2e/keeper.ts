@@ -31,14 +31,15 @@ export function keeperOf(page) {
       await keeper.tap("Merge");
       await keeper.see("Import complete");
     },
-    /** The lines of the file. */
-    async exportCsv() {
+    async download(button) {
       const download = page.waitForEvent("download");
-      await keeper.tap("Export CSV");
-      return readFileSync(await (await download).path(), "utf8")
-        .trim()
-        .split("\r\n");
+      await keeper.tap(button);
+      return readFileSync(await (await download).path());
     },
+    csvLines: async () =>
+      String(await keeper.download("Export CSV"))
+        .trim()
+        .split("\r\n"),
     importFile: (text) =>
       keeper.choose("Import", {
         name: "log.json",

@@ -38,6 +38,27 @@ export const FULL_TOUR: Stop[] = [
   ],
   ["log, picker", null, (keeper) => keeper.tap(/^Bottle:/)],
   ["log, colour", "/log?tank=frag&parameter=nitrate", (keeper) => keeper.tap("5 ppm")],
+  [
+    "log, photo",
+    null,
+    async (keeper) => {
+      await keeper.tap("Add photo");
+      await keeper.choose("Gallery", "assets/images/icon.png");
+      await keeper.see("Remove photo");
+    },
+  ],
+  [
+    "series, photo",
+    null,
+    async (keeper) => {
+      await keeper.tap("Save");
+      await keeper.see(/^Saved/);
+      await keeper.go("/tanks/frag/nitrate");
+      await keeper.seeId("scrub-card");
+    },
+  ],
+  ["reading, photo", null, (keeper) => keeper.tap(/^5.0 ppm/)],
+  ["photo", null, (keeper) => keeper.tap("Show photo full screen")],
   ["log, no bottle", "/log?parameter=iodine"],
   ["series", "/tanks/display/alkalinity?range=all", (keeper) => keeper.see(/pairs\)$/)],
   ["series, phosphate", "/tanks/display/phosphate?range=1y"],

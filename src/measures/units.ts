@@ -19,7 +19,7 @@ export function inUnit(value: number, from: Unit, to: Unit): number {
   return from === to ? value : (value * RATIO[to]) / RATIO[from];
 }
 
-export function stepDecimals(parameter: Parameter): number {
+function stepDecimals(parameter: Parameter): number {
   return parameter === "phosphate" ? 3 : 2;
 }
 

@@ -26,7 +26,7 @@ export type Witness = {
 export type Judgement = { finding: Finding; usual: Usual | null; witness: Witness | null };
 
 /** `earlier` holds the kit's latest readings in the tank from more than two hours before. */
-export function usualOf(point: Point, kit: Kit, earlier: readonly Point[]): Usual | null {
+function usualOf(point: Point, kit: Kit, earlier: readonly Point[]): Usual | null {
   if (earlier.length < FEWEST_FOR_USUAL) return null;
   const valueOf = ({ rawCount }: Point): number => deriveIn(kit.unit, kit, rawCount);
   const level = median(earlier, valueOf) ?? NaN;

@@ -148,6 +148,19 @@ export const CHECKS = {
     await keeper.go("/readings/r0");
     await keeper.see("16.0 dKH");
   },
+  async "a chart that was read ahead shows a correction made since"(keeper) {
+    await seed(keeper, [["mine"]], FIVE);
+    await keeper.go("/tanks/t");
+    await keeper.see("8.0 dKH");
+    await keeper.go("/kits/mine/correct");
+    await keeper.type("Factor", "0.6");
+    await keeper.tap("Re-derive");
+    await keeper.see("5 readings re-derived");
+    await keeper.go("/tanks/t");
+    await keeper.tap(/^Alkalinity/);
+    await keeper.see("16 drops · factor 0.6");
+  },
+
   async "a colour value is corrected"(keeper) {
     await seed(keeper, [["salifert-no3"]]);
     await keeper.go("/log");

@@ -6,7 +6,7 @@ import { runInThisContext } from "node:vm";
 import { Alert, View } from "react-native";
 
 const PATIENCE = { timeout: 8000 };
-export const alert = jest.spyOn(Alert, "alert").mockImplementation(() => {});
+const alert = jest.spyOn(Alert, "alert").mockImplementation(() => {});
 
 // A dropdown opens once it knows where its button is.
 (View as any).prototype.measureInWindow = (tell) => tell(16, 100, 170, 56);
