@@ -40,12 +40,15 @@ export const positiveField = figureField.min(1e-6, "Enter a number above 0.");
 export const wholeField = z.int("Enter a whole number.").max(1e9, "This number is too large.");
 
 export const dayField = z.iso
-  .date(NOT_A_DATE)
+  .date("This is not a possible date in the form 2027-03-31.")
   .refine((day) => isPossible(Date.parse(day)), NOT_A_DATE);
 
 /** ISO 8601 in a file, milliseconds in the app. */
 export const instantField = z.iso
-  .datetime({ offset: true, error: "This is not a possible date and time with its zone." })
+  .datetime({
+    offset: true,
+    error: "This is not a possible date and time in the form 2027-03-31T18:05:00Z.",
+  })
   .transform((text) => Date.parse(text))
   .refine(isPossible, NOT_A_DATE);
 
