@@ -10,7 +10,6 @@ export type LogAction = {
     task: (log: Logbook) => Promise<Result>,
     done?: (result: Result) => void,
   ): Promise<void>;
-
   failure: string | null;
 };
 
@@ -19,13 +18,11 @@ export function useLogAction(): LogAction {
   const client = useQueryClient();
   // Not state: a double tap arrives before the next render.
   const running = useRef(false);
-
   const [failure, setFailure] = useState<string | null>(null);
 
   const run: LogAction["run"] = async (task, done) => {
     if (running.current) return;
     running.current = true;
-
     if (failure !== null) setFailure(null);
     try {
       const result = await task(log);

@@ -5,7 +5,6 @@ import { type UseQueryResult, keepPreviousData, useQuery } from "@tanstack/react
 export type LogQuery<Data> = UseQueryResult<Data | null>;
 
 type Options = {
-  enabled?: boolean;
   /** Show the last result while the one for a new key loads. */
   keepShowing?: boolean;
   /** Do not reload after a write. For a costly read that checks its own staleness. */
@@ -19,14 +18,13 @@ type Options = {
 export function useLogQuery<Data>(
   key: readonly unknown[],
   read: (sql: Sql) => Promise<Data | undefined>,
-  { enabled, keepShowing, held }: Options = {},
+  { keepShowing, held }: Options = {},
 ): LogQuery<Data> {
   const log = useLogbook();
   return useQuery({
     queryKey: [held ? "held" : "log", ...key],
     queryFn: async () => (await log.read(read)) ?? null,
     staleTime: Infinity,
-    enabled,
     placeholderData: keepShowing ? keepPreviousData : undefined,
   });
 }

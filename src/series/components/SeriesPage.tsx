@@ -24,7 +24,6 @@ function RangedPage({ found, onRange }: Props): ReactNode {
   const unit = useShownUnit(parameter);
   const windowN = useLotWindow();
   const [hidden, setHidden] = useState<string[]>([]);
-
   const compares = kits.length > 1;
 
   const view = useMemo(() => {

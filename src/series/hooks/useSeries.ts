@@ -32,7 +32,6 @@ export function useRangedSeries(
   tankId: string,
   parameter: Parameter | undefined,
   asked: Range | undefined,
-  enabled: boolean = true,
 ): LogQuery<RangedSeries> {
   return useLogQuery(
     ["series", tankId, parameter, asked],
@@ -52,7 +51,7 @@ export function useRangedSeries(
       const found = await read(asked ?? "90d");
       return asked || found.series.points.length > 0 ? found : read("all");
     },
-    { keepShowing: true, enabled },
+    { keepShowing: true },
   );
 }
 
@@ -64,7 +63,7 @@ export function useChartAhead(
 ): void {
   // Without a recent reading the chart would show the whole series, which is too much to read on a guess.
   const recent = latest !== undefined && latest.takenAt >= spanOf("90d").from;
-  useRangedSeries(tankId, parameter, undefined, recent);
+  useRangedSeries(tankId, recent ? parameter : undefined, undefined);
 }
 
 export function useWholeLines(key: SeriesKey): LogQuery<Line[]> {
