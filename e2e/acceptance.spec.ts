@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { CHECKS, FIVE, seed } from "../tests/acceptance/checks";
+import { CHECKS, FIVE, importLog, seed } from "../tests/acceptance/checks";
 import { test } from "./keeper";
 
 for (const [name, check] of Object.entries(CHECKS)) test(name, ({ keeper }) => check(keeper));
@@ -53,7 +53,7 @@ test("checks 5, 8 and 10: camera denied, scrub to a photo, delete it", async ({
 });
 
 test("check 9: the CSV has one row per reading", async ({ keeper }) => {
-  await keeper.importSample();
+  await importLog(keeper);
   const lines = await keeper.csvLines();
   expect(lines[0]).toBe(
     "tank,parameter,takenAt,rawCount,factor,value,unit,kit,lot,expiresOn,expiredAtRead",
@@ -62,7 +62,7 @@ test("check 9: the CSV has one row per reading", async ({ keeper }) => {
 });
 
 test("a five-parameter round takes 11 touches", async ({ keeper, page }) => {
-  await keeper.importSample();
+  await importLog(keeper);
   await keeper.go("/");
   let touches = 1;
   await page.getByRole("tab", { name: "Log" }).click();

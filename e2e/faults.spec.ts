@@ -1,6 +1,7 @@
 import { chromium, expect } from "@playwright/test";
 import { writeFileSync } from "node:fs";
 import { generateLog } from "../bench/generateLog.mjs";
+import { importLog } from "../tests/acceptance/checks";
 import { keeperOf, test } from "./keeper";
 
 test("a second tab is told to close the first, and opens the log once it has", async ({
@@ -8,7 +9,7 @@ test("a second tab is told to close the first, and opens the log once it has", a
   page,
   context,
 }) => {
-  await keeper.importSample();
+  await importLog(keeper);
   const second = keeperOf(await context.newPage());
   await second.go("/");
   await second.see(/open in another tab/);
@@ -34,7 +35,7 @@ test("a browser killed in the middle of an import comes back with the log as it 
   };
 
   const first = await launch();
-  await first.keeper.importSample();
+  await importLog(first.keeper);
   // Larger than SQLite's cache, so that uncommitted pages reach the file.
   writeFileSync(info.outputPath("large.json"), generateLog("100y", 1));
   await first.keeper.choose("Import", info.outputPath("large.json"));

@@ -25,12 +25,6 @@ export function keeperOf(page) {
       await keeper.tap(button);
       await (await chooser).setFiles(file);
     },
-    async importSample() {
-      await keeper.go("/settings");
-      await keeper.choose("Import", "tests/fixtures/two-tanks.json");
-      await keeper.tap("Merge");
-      await keeper.see("Import complete");
-    },
     async download(button) {
       const download = page.waitForEvent("download");
       await keeper.tap(button);

@@ -1,5 +1,6 @@
 // Set SHOTS to a folder to keep a picture of each screen.
 import { expect } from "@playwright/test";
+import { importLog } from "../tests/acceptance/checks";
 import sample from "../tests/fixtures/two-tanks.json";
 import { test } from "./keeper";
 import { EMPTY_TOUR, FULL_TOUR, longWinded } from "./tour";
@@ -24,7 +25,7 @@ async function scaleText(page, scale) {
   });
 }
 
-/** Runs in the page: serious axe findings, text that is cut off sideways, and controls out of reach. */
+/** Runs in the page: serious axe findings, text that is cut off sideways, and a crowded-out page. */
 async function faultsOnScreen() {
   const { violations } = await (window as any).axe.run();
   const faults = violations
@@ -66,10 +67,7 @@ for (const { name, colorScheme, width, height, long, fontScale } of LOOKS as any
     }
 
     await visit(EMPTY_TOUR);
-    await keeper.go("/settings");
-    await keeper.importFile(JSON.stringify(long ? longWinded() : sample));
-    await keeper.tap("Merge");
-    await keeper.see("Import complete");
+    await importLog(keeper, long ? longWinded() : sample);
     await visit(FULL_TOUR);
     expect(found).toEqual([]);
   });

@@ -30,6 +30,13 @@ async function logCounts(keeper, ...counts) {
   }
 }
 
+async function importLog(keeper, log = sample) {
+  await keeper.go("/settings");
+  await keeper.importFile(JSON.stringify(log));
+  await keeper.tap("Merge");
+  await keeper.see("Import complete");
+}
+
 /** Imports one tank, bottles as [kit, testsUsed], and readings as [bottle index, days ago, count]. */
 async function seed(keeper, bottleRows, readingRows = []) {
   const kitTypes = [{ ...sample.kitTypes[0], id: "mine", name: "Mine" }];
@@ -58,10 +65,7 @@ async function seed(keeper, bottleRows, readingRows = []) {
     updatedAt: STAMP,
   }));
   const tanks = [{ id: "t", name: "Reef", createdAt: STAMP, updatedAt: STAMP }];
-  await keeper.go("/settings");
-  await keeper.importFile(JSON.stringify({ schemaVersion: 1, tanks, kitTypes, bottles, readings }));
-  await keeper.tap("Merge");
-  await keeper.see("Import complete");
+  await importLog(keeper, { schemaVersion: 1, tanks, kitTypes, bottles, readings });
 }
 
 async function retireAndFollow(keeper) {
@@ -331,4 +335,4 @@ export const CHECKS = {
   },
 };
 
-export { FIVE, seed };
+export { FIVE, importLog, seed };

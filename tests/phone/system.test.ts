@@ -66,7 +66,6 @@ test("a cancelled import does nothing, and only iOS's copy of a picked file is d
 test("a screen left open for days is brought up to date when the app comes back", async () => {
   await keeper.go("/shelf");
   await keeper.see(/· OK$/);
-  const now = Date.now();
   jest.setSystemTime(new Date(2099, 0, 2, 12));
   await act(async () => {
     for (const [event, listener] of (AppState.addEventListener as any).mock.calls) {
@@ -74,7 +73,6 @@ test("a screen left open for days is brought up to date when the app comes back"
     }
   });
   await keeper.see(/· Expired$/);
-  jest.setSystemTime(now);
 });
 
 test("on a German phone a point before three digits is asked about, and a comma is decimal", async () => {

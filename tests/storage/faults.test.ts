@@ -22,7 +22,7 @@ test("overlapping saves on a filling database keep testsUsed equal to the readin
   expect(bottles.find(({ id }) => id === entry.bottleId).testsUsed).toBe(20 + saved);
 });
 
-test("overlapping writes of every kind, some refused, leave what the same writes leave in turn", async () => {
+test("overlapping saves, edits and deletes, some refused, leave what the same writes leave in turn", async () => {
   const writes = [
     (log, n) => saveReading(log, { ...entry, rawCount: 1 + n }),
     (log, n) => deleteReading(log, sample.readings[n].id),
