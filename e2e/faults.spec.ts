@@ -40,13 +40,18 @@ test("a browser killed in the middle of an import comes back with the log as it 
   writeFileSync(info.outputPath("large.json"), generateLog("100y", 1));
   await first.keeper.choose("Import", info.outputPath("large.json"));
   await first.page.getByRole("button", { name: "Merge" }).click({ timeout: 120_000 });
-  const { processInfo } = await (
-    await first.context.browser().newBrowserCDPSession()
-  ).send("SystemInfo.getProcessInfo");
+  const devTools = await first.context.browser().newBrowserCDPSession();
   const nearlyDone = () =>
     Number(document.querySelector('[aria-label="Merging"]')?.ariaValueNow) >= 80;
   await first.page.waitForFunction(nearlyDone, null, { timeout: 120_000 });
-  for (const { id } of processInfo) process.kill(id, "SIGKILL");
+  for (const { id } of (await devTools.send("SystemInfo.getProcessInfo")).processInfo) {
+    try {
+      process.kill(id, "SIGKILL");
+    } catch (error) {
+      // A helper process may already have gone with its parent.
+      if (error.code !== "ESRCH") throw error;
+    }
+  }
 
   const { context, keeper } = await launch();
   await keeper.go("/");
